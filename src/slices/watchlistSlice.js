@@ -1,0 +1,45 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+
+/**
+ * `syncedTokenAddresses` is the list that the server last returned. Its difference from `tokenAddresses` is the set of
+ * edits that the server has not seen.
+ */
+export const watchlistSlice = createSlice({
+  name: 'watchlist',
+  initialState: { tokenAddresses: [], syncedTokenAddresses: [] },
+  reducers: {
+    watchlistToggled(state, { payload: tokenAddress }) {
+      if (state.tokenAddresses.includes(tokenAddress)) {
+        state.tokenAddresses = state.tokenAddresses.filter(address => address !== tokenAddress);
+      } else {
+        state.tokenAddresses.push(tokenAddress);
+      }
+    },
+    watchlistReordered(state, { payload: tokenAddresses }) {
+      state.tokenAddresses = tokenAddresses;
+    },
+    /** Stores the server's answer to `sentTokenAddresses`, keeping edits made while the request was in flight. */
+    watchlistSynced(state, { payload: { sentTokenAddresses, tokenAddresses } }) {
+      state.syncedTokenAddresses = tokenAddresses;
+      if (shallowEqual(state.tokenAddresses, sentTokenAddresses)) {
+        // An unchanged list keeps its identity: a new one would interrupt a drag.
+        if (!shallowEqual(sentTokenAddresses, tokenAddresses)) state.tokenAddresses = tokenAddresses;
+        return;
+      }
+      const removedAddresses = sentTokenAddresses.filter(address => !tokenAddresses.includes(address));
+      const addedAddresses = tokenAddresses.filter(address => !sentTokenAddresses.includes(address));
+      const keptAddresses = state.tokenAddresses.filter(address => !removedAddresses.includes(address));
+      state.tokenAddresses = [...new Set([...keptAddresses, ...addedAddresses])];
+    },
+    watchlistSyncReset(state) {
+      state.syncedTokenAddresses = [];
+    },
+  },
+});
+
+export const { watchlistToggled, watchlistReordered, watchlistSynced, watchlistSyncReset } = watchlistSlice.actions;
+
+export const selectWatchlist = state => state.watchlist.tokenAddresses;
+export const selectSyncedWatchlist = state => state.watchlist.syncedTokenAddresses;
+export const selectIsWatched = (state, tokenAddress) => selectWatchlist(state).includes(tokenAddress);

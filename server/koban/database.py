@@ -1,0 +1,78 @@
+"""PostgreSQL connections, sessions and column types."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC, datetime
+from decimal import Decimal
+from typing import Annotated
+
+import psycopg
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from psycopg.conninfo import make_conninfo
+from sqlalchemy import URL, Dialect, Numeric, TypeDecorator, make_url
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 5
+
+# libpq parameters. Without the keepalives, a connection to a host that has vanished stays open for hours.
+CONNECTION_PARAMETERS = {
+    "connect_timeout": 3,
+    "keepalives_idle": 10,
+    "keepalives_interval": 3,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 20_000,
+}
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+class Uint256(TypeDecorator[int]):
+    """A Python `int` stored as NUMERIC(78, 0)."""
+
+    impl = Numeric(78, 0)
+    cache_ok = True
+
+    def process_result_value(self, value: Decimal | None, dialect: Dialect) -> int | None:
+        return None if value is None else int(value)
+
+
+def get_utc_now() -> datetime:
+    return datetime.now(UTC)
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+@asynccontextmanager
+async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
+    engine = create_async_engine(
+        build_engine_url(database_url),
+        connect_args=CONNECTION_PARAMETERS,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
+    try:
+        yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+    finally:
+        await engine.dispose()
+
+
+async def connect_directly(database_url: str) -> psycopg.AsyncConnection:
+    """Open an autocommit connection outside the pool, for LISTEN and for session-level locks."""
+    return await psycopg.AsyncConnection.connect(make_conninfo(database_url, **CONNECTION_PARAMETERS), autocommit=True)
+
+
+async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with connection.app.state.session_factory() as session:
+        yield session
+
+
+# The function scope returns the connection to the pool before the response is sent to a slow client.
+SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]

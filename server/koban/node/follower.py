@@ -1,0 +1,114 @@
+"""Follows the chain's head and passes each block, with its logs, to a list of steps."""
+
+import asyncio
+from collections import deque
+from collections.abc import Awaitable, Callable, Sequence
+from dataclasses import dataclass, field
+from typing import NamedTuple
+
+import structlog
+
+from koban.node.client import NodeClient
+from koban.node.errors import NodeError
+from koban.node.types import Block, Log
+from koban.stopping import wait_for_stop
+
+# Two epochs: the depth at which mainnet finalizes a block.
+HISTORY_BLOCK_COUNT = 64
+
+logger = structlog.get_logger()
+
+
+class BlockWithLogs(NamedTuple):
+    block: Block
+    logs: list[Log]
+
+
+@dataclass(frozen=True)
+class BlockUpdate:
+    block: Block
+    logs: list[Log]
+    # False while the follower is catching up with newer blocks.
+    is_head: bool = True
+    # True when the step's previous block is unknown or unrelated, so that it must rebuild its state.
+    is_reset: bool = False
+    # Delivered blocks that a reorganization has removed, oldest first. `block` is then the first of the new branch.
+    orphaned_blocks: list[BlockWithLogs] = field(default_factory=list)
+
+
+BlockStep = Callable[[BlockUpdate], Awaitable[None]]
+
+
+class BlockFollower:
+    def __init__(self, node: NodeClient, steps: Sequence[BlockStep]) -> None:
+        self._node = node
+        self._steps = steps
+        self._history: deque[BlockWithLogs] = deque(maxlen=HISTORY_BLOCK_COUNT)
+        self._failed_step_indexes: set[int] = set()
+        self._lock = asyncio.Lock()
+
+    @property
+    def latest_block(self) -> Block | None:
+        return self._history[-1].block if self._history else None
+
+    @property
+    def failed_step_count(self) -> int:
+        """The number of steps that raised on their most recent block."""
+        return len(self._failed_step_indexes)
+
+    async def run(self, interval_seconds: float, stop_event: asyncio.Event) -> None:
+        """Poll until `stop_event` is set. The poll in progress is completed first."""
+        while not stop_event.is_set():
+            try:
+                await self.poll()
+            except NodeError as error:
+                logger.warning("block_poll_failed", reason=str(error))
+            except Exception:
+                logger.exception("block_poll_failed")
+            await wait_for_stop(stop_event, interval_seconds)
+
+    async def poll(self) -> None:
+        """Deliver every block up to the node's head. After a `NodeError`, the next poll resumes at the same block."""
+        async with self._lock:
+            head = await self._node.get_block("latest")
+            # A known head is either unchanged or comes from a lagging node behind a load balancer.
+            if self._is_delivered(head.hash):
+                return
+            for block in await self._fetch_branch(head):
+                logs = await self._node.get_block_logs(block.hash)
+                await self._deliver(BlockWithLogs(block, logs), is_head=block is head)
+
+    def _is_delivered(self, block_hash: str) -> bool:
+        return any(entry.block.hash == block_hash for entry in self._history)
+
+    async def _fetch_branch(self, head: Block) -> list[Block]:
+        """Return the blocks that link the history to `head`, oldest first, or `head` alone if too many are missing."""
+        if not self._history or head.number - self._history[-1].block.number > HISTORY_BLOCK_COUNT:
+            return [head]
+        branch = deque([head])
+        while not self._is_delivered(branch[0].parent_hash):
+            if branch[0].number <= self._history[0].block.number:
+                return [head]
+            branch.appendleft(await self._node.get_block(branch[0].parent_hash))
+        return list(branch)
+
+    async def _deliver(self, entry: BlockWithLogs, is_head: bool) -> None:
+        is_linked = self._is_delivered(entry.block.parent_hash)
+        if not is_linked:
+            self._history.clear()
+        orphaned_blocks: list[BlockWithLogs] = []
+        while self._history and self._history[-1].block.hash != entry.block.parent_hash:
+            orphaned_blocks.insert(0, self._history.pop())
+        if orphaned_blocks:
+            logger.warning("chain_reorganized", block_number=entry.block.number, depth=len(orphaned_blocks))
+        self._history.append(entry)
+
+        for step_index, step in enumerate(self._steps):
+            is_reset = not is_linked or step_index in self._failed_step_indexes
+            try:
+                await step(BlockUpdate(entry.block, entry.logs, is_head, is_reset, orphaned_blocks))
+            except Exception:
+                logger.exception("block_step_failed", step_index=step_index, block_number=entry.block.number)
+                self._failed_step_indexes.add(step_index)
+            else:
+                self._failed_step_indexes.discard(step_index)

@@ -1,0 +1,49 @@
+import { useSelector } from 'react-redux';
+import { ActionError } from '../../components/ActionError';
+import { ShieldArt } from '../../components/art/ShieldArt';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StateView } from '../../components/StateView';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { selectBiometryType } from '../../slices/lockSlice';
+import { BIOMETRY } from '../unlock/biometry';
+import { useOnboarding } from './OnboardingContext';
+import { StepIndicator } from './StepIndicator';
+import { useSaveWallet } from './useSaveWallet';
+
+export function BiometricsSetupScreen() {
+  const { name, icon } = BIOMETRY[useSelector(selectBiometryType)];
+  const { pin } = useOnboarding();
+  const { completePinSetup } = useSaveWallet();
+  const setup = useAsyncAction(options => completePinSetup(pin, options));
+
+  return (
+    <Screen
+      header={<ScreenHeader title={<StepIndicator step={3} />} />}
+      footer={
+        <>
+          <ActionError error={setup.error} />
+          <Button
+            label={`Use ${name}`}
+            icon={icon}
+            isLoading={setup.isRunning}
+            onPress={() => setup.run({ shouldEnableBiometrics: true })}
+          />
+          <Button
+            variant="text"
+            label="Not now"
+            disabled={setup.isRunning}
+            onPress={() => setup.run({ shouldEnableBiometrics: false })}
+          />
+        </>
+      }
+    >
+      <StateView
+        art={<ShieldArt />}
+        title={`Turn on ${name}?`}
+        message="Open Koban and approve payments without typing. Your PIN will still work, so keep it in mind."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useEffect, useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CodeCells } from '../../components/CodeCells';
+import { Logo } from '../../components/Logo';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCaptureBlock } from '../../hooks/useCaptureBlock';
+import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+
+// Below this window height the logo would push the message under the number pad.
+const MIN_HEIGHT_WITH_LOGO = 700;
+
+/** Asks for six digits. `onSubmit(pin)` resolves to whether the PIN was accepted; a refusal shakes the cells. */
+export function PinForm({ title, description, label, error, note, disabled = false, onSubmit, children }) {
+  const { haptics } = useServices().platform;
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const cellsRef = useRef(null);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  useCaptureBlock();
+  useAnnouncement(error);
+
+  useEffect(() => {
+    if (!disabled) {
+      cellsRef.current.focus();
+    }
+  }, [disabled]);
+
+  // The cells stay enabled while a PIN is checked, because disabling them would close the number pad.
+  async function handleFilled(pin) {
+    if (isSubmitting) {
+      return;
+    }
+    setIsSubmitting(true);
+    const isAccepted = await onSubmit(pin);
+    setIsSubmitting(false);
+    cellsRef.current?.clear();
+    if (!isAccepted) {
+      haptics.trigger('error');
+      cellsRef.current?.shake();
+    }
+  }
+
+  return (
+    <View style={styles.container}>
+      {height >= MIN_HEIGHT_WITH_LOGO && <Logo height={56} />}
+      <View style={styles.heading}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        {description && (
+          <Text color="textSecondary" align="center">
+            {description}
+          </Text>
+        )}
+      </View>
+      <CodeCells ref={cellsRef} label={label} isSecret disabled={disabled} onFilled={handleFilled} />
+      <View style={styles.footer}>
+        <View style={styles.status}>
+          {isSubmitting && <ActivityIndicator aria-label="Checking" color={colors.textSecondary} />}
+          {!isSubmitting && error && (
+            <Text role="alert" variant="secondary" color="negative" align="center">
+              {error}
+            </Text>
+          )}
+          {!isSubmitting && note && (
+            <Text variant="secondary" color="textSecondary" align="center" isTabular>
+              {note}
+            </Text>
+          )}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: spacing.lg },
+  heading: { gap: spacing.sm, marginBottom: spacing.sm },
+  footer: { alignSelf: 'stretch' },
+  status: { minHeight: 36 },
+});

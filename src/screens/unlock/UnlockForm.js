@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { selectBiometryType, selectIsBiometricsEnabled } from '../../slices/lockSlice';
+import { getErrorMessage } from '../../utils/errors';
+import { LOCKOUT_FAILURE_COUNT, WIPE_OFFER_FAILURE_COUNT } from '../../wallet/pinLockout';
+import { BIOMETRY } from './biometry';
+import { PinForm } from './PinForm';
+import { useVaultUnlock } from './useVaultUnlock';
+
+function describeFailures({ failureCount, remainingMs }, hasSubmittedPin) {
+  const remainingCount = LOCKOUT_FAILURE_COUNT - failureCount;
+  if (remainingMs > 0) {
+    return 'Too many wrong PINs.';
+  }
+  if (hasSubmittedPin && failureCount > 0 && remainingCount > 0) {
+    return `Wrong PIN. ${remainingCount} ${remainingCount === 1 ? 'try' : 'tries'} left before a 60-second wait.`;
+  }
+  return null;
+}
+
+function describeCountdown(remainingMs) {
+  const seconds = Math.ceil(remainingMs / 1000);
+  return `Try again in ${seconds} ${seconds === 1 ? 'second' : 'seconds'}.`;
+}
+
+/** Asks for the PIN or biometrics, and calls `onUnlock(dataKey)`. */
+export function UnlockForm({ reason, isForeground, onUnlock, onForgotPin }) {
+  const biometry = BIOMETRY[useSelector(selectBiometryType)];
+  const isBiometricsEnabled = useSelector(selectIsBiometricsEnabled);
+  const { lockout, error, submitPin, submitBiometrics } = useVaultUnlock(onUnlock);
+  const [hasSubmittedPin, setHasSubmittedPin] = useState(false);
+  const hasPromptedRef = useRef(false);
+  const isLockedOut = lockout.remainingMs > 0;
+
+  function promptBiometrics() {
+    hasPromptedRef.current = true;
+    submitBiometrics(reason ?? 'Unlock Koban');
+  }
+
+  // Once only: the system prompt itself takes the app out of the foreground and back.
+  const handleForeground = useEffectEvent(() => {
+    if (isBiometricsEnabled && !hasPromptedRef.current) {
+      promptBiometrics();
+    }
+  });
+
+  useEffect(() => {
+    if (isForeground) {
+      handleForeground();
+    }
+  }, [isForeground]);
+
+  function handleSubmit(pin) {
+    setHasSubmittedPin(true);
+    return submitPin(pin);
+  }
+
+  return (
+    <PinForm
+      title="Enter your PIN"
+      description={reason}
+      label="PIN"
+      error={error ? getErrorMessage(error) : describeFailures(lockout, hasSubmittedPin)}
+      note={isLockedOut ? describeCountdown(lockout.remainingMs) : null}
+      disabled={isLockedOut}
+      onSubmit={handleSubmit}
+    >
+      {lockout.failureCount >= WIPE_OFFER_FAILURE_COUNT && (
+        <Notice title="Can’t get in?" action={{ label: 'Erase and restore', onPress: onForgotPin }}>
+          Start over with your recovery phrase.
+        </Notice>
+      )}
+      {isBiometricsEnabled && !isLockedOut && (
+        <Button variant="text" icon={biometry.icon} label={`Use ${biometry.name}`} onPress={promptBiometrics} />
+      )}
+      <Button variant="text" label="Forgot PIN?" onPress={onForgotPin} />
+    </PinForm>
+  );
+}

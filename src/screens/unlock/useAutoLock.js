@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { appLocked } from '../../slices/lockSlice';
+import { selectHasPin } from '../../slices/walletsSlice';
+
+const AUTO_LOCK_MS = 60_000;
+
+function readClocks() {
+  return { wallMs: Date.now(), monotonicMs: performance.now() };
+}
+
+/** The monotonic clock may stop while the phone sleeps and the wall clock can be set, so either one locks. */
+function isLockDue(start) {
+  const now = readClocks();
+  const wallElapsedMs = now.wallMs - start.wallMs;
+  return wallElapsedMs < 0 || Math.max(wallElapsedMs, now.monotonicMs - start.monotonicMs) >= AUTO_LOCK_MS;
+}
+
+/** Locks the app when it returns after a minute in the background. Returns whether the app is in the foreground. */
+export function useAutoLock() {
+  const { platform, store } = useServices();
+  const [isForeground, setIsForeground] = useState(platform.appState.getCurrent() === 'active');
+
+  useEffect(() => {
+    let backgroundStart = null;
+
+    function handleAppState(appState) {
+      if (appState !== 'active') {
+        backgroundStart ??= readClocks();
+      } else if (backgroundStart) {
+        if (isLockDue(backgroundStart) && selectHasPin(store.getState())) {
+          store.dispatch(appLocked());
+        }
+        backgroundStart = null;
+      }
+      setIsForeground(appState === 'active');
+    }
+
+    handleAppState(platform.appState.getCurrent());
+    return platform.appState.subscribe(handleAppState);
+  }, [platform, store]);
+
+  return isForeground;
+}

@@ -1,0 +1,1 @@
+"""Token prices, candles and market statistics, derived from Uniswap pools and Chainlink feeds."""

@@ -71,7 +71,9 @@ async def _mail_code(settings: Settings, email_address: str, code: str) -> None:
         raise ApiError(422, "email_refused", "We can't send email to this address. Check it for typos.") from error
     except EmailDeliveryError as error:
         logger.error("sign_in_email_failed", reason=str(error))
-        raise ApiError(503, "email_unavailable", "We can't send email right now. Try again in a few minutes.") from error
+        raise ApiError(
+            503, "email_unavailable", "We can't send email right now. Try again in a few minutes."
+        ) from error
 
 
 def _hash_code(settings: Settings, email_address: str, code: str) -> str:

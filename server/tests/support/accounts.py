@@ -67,3 +67,26 @@ async def device(create_device, user):
 @pytest.fixture
 def user_client(device):
     return device.client
+
+
+@pytest.fixture
+def sign_in(app, client, mail_server):
+    """Sign in as the app does, with a mailed code, and return a client that sends the session token."""
+
+    async def sign_in(email):
+        await client.post("/auth/code", json={"email": email})
+        response = await client.post("/auth/verify", json={"email": email, "code": mail_server.read_sign_in_code()})
+        return create_authenticated_client(app, response.raise_for_status().json()["sessionToken"])
+
+    return sign_in
+
+
+@pytest.fixture
+def dump_database(session_factory, tables):
+    """Return every row of every table as lowercase text."""
+
+    async def dump_database():
+        async with session_factory() as session:
+            return str([(await session.exec(table.select())).all() for table in tables]).lower()
+
+    return dump_database

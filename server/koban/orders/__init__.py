@@ -1,0 +1,1 @@
+"""Limit orders: signed off chain, matched on every block and filled through LimitOrderSettlement."""

@@ -6,7 +6,7 @@ from koban.addresses import to_checksum
 from koban.catalog.abi import ContractFunction, compute_event_topic
 from koban.catalog.contracts import CONTRACTS
 from koban.catalog.tokens import ERC20_TOKENS
-from koban.node.types import Call, Log
+from koban.node.types import Log
 from koban.pools.fees import V3_TICK_SPACING_BY_FEE
 from koban.pools.pool import Pool
 from koban.pools.reader import StateReader
@@ -26,17 +26,19 @@ POOL_TOKENS = sorted((token.address for token in ERC20_TOKENS if token.swappable
 async def discover_pools(reader: StateReader) -> list[Pool]:
     """Return every existing pool, without its state."""
     token_pairs = list(combinations(POOL_TOKENS, 2))
-    v3_keys = [(token0, token1, fee) for token0, token1 in token_pairs for fee in V3_TICK_SPACING_BY_FEE]
-    v2_results = await reader.read([Call(CONTRACTS.uniswap_v2_factory, GET_PAIR.encode(*pair)) for pair in token_pairs])
-    v3_results = await reader.read([Call(CONTRACTS.uniswap_v3_factory, GET_POOL.encode(*key)) for key in v3_keys])
-
+    pair_arguments = [[int(token0, 16), int(token1, 16)] for token0, token1 in token_pairs]
     pools: list[Pool] = []
-    for (token0, token1), [address] in zip(token_pairs, v2_results, strict=True):
+
+    results = await reader.read(GET_PAIR, [(CONTRACTS.uniswap_v2_factory, pair) for pair in pair_arguments])
+    for (token0, token1), (address,) in zip(token_pairs, results, strict=True):
         if address != 0:
             pools.append(V2Pool(_format_address(address), token0, token1))
-    for (token0, token1, fee), [address] in zip(v3_keys, v3_results, strict=True):
-        if address != 0:
-            pools.append(V3Pool(_format_address(address), token0, token1, fee, V3_TICK_SPACING_BY_FEE[fee]))
+
+    for fee, tick_spacing in V3_TICK_SPACING_BY_FEE.items():
+        results = await reader.read(GET_POOL, [(CONTRACTS.uniswap_v3_factory, [*pair, fee]) for pair in pair_arguments])
+        for (token0, token1), (address,) in zip(token_pairs, results, strict=True):
+            if address != 0:
+                pools.append(V3Pool(_format_address(address), token0, token1, fee, tick_spacing))
     return pools
 
 

@@ -2,10 +2,8 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from functools import cache
 
 from koban.catalog.abi import ContractFunction
-from koban.node.types import Call
 from koban.pools.pool import Pool
 from koban.pools.reader import StateReader
 from koban.pools.v2_pool import V2Pool
@@ -30,7 +28,7 @@ async def load_pools(reader: StateReader, pools: Sequence[Pool]) -> list[Pool]:
 
 
 async def _load_v2_pools(reader: StateReader, pools: list[V2Pool]) -> list[V2Pool]:
-    results = await reader.read([Call(pool.address, GET_RESERVES.encode()) for pool in pools], word_count=3)
+    results = await reader.read(GET_RESERVES, [(pool.address, []) for pool in pools])
     return [
         replace(pool, reserve0=reserve0, reserve1=reserve1)
         for pool, (reserve0, reserve1, _timestamp) in zip(pools, results, strict=True)
@@ -38,8 +36,8 @@ async def _load_v2_pools(reader: StateReader, pools: list[V2Pool]) -> list[V2Poo
 
 
 async def _load_v3_pools(reader: StateReader, pools: list[V3Pool]) -> list[V3Pool]:
-    slots = await reader.read([Call(pool.address, SLOT0.encode()) for pool in pools], word_count=7)
-    liquidities = await reader.read([Call(pool.address, LIQUIDITY.encode()) for pool in pools])
+    slots = await reader.read(SLOT0, [(pool.address, []) for pool in pools])
+    liquidities = await reader.read(LIQUIDITY, [(pool.address, []) for pool in pools])
     return [
         replace(pool, sqrt_price_x96=price, tick=tick, liquidity=liquidity, ticks=await _load_ticks(reader, pool))
         for pool, (price, tick, *_), (liquidity,) in zip(pools, slots, liquidities, strict=True)
@@ -48,14 +46,14 @@ async def _load_v3_pools(reader: StateReader, pools: list[V3Pool]) -> list[V3Poo
 
 async def _load_ticks(reader: StateReader, pool: V3Pool) -> dict[int, TickLiquidity]:
     ticks = await _scan_tick_bitmap(reader, pool)
-    results = await reader.read([Call(pool.address, TICKS.encode(tick)) for tick in ticks], word_count=8)
+    results = await reader.read(TICKS, [(pool.address, [tick]) for tick in ticks])
     return {tick: TickLiquidity(gross, net) for tick, (gross, net, *_) in zip(ticks, results, strict=True)}
 
 
 async def _scan_tick_bitmap(reader: StateReader, pool: V3Pool) -> list[int]:
     word_span = TICKS_PER_BITMAP_WORD * pool.tick_spacing
     word_indexes = range(-MAX_TICK // word_span, MAX_TICK // word_span + 1)
-    words = await reader.read([Call(pool.address, _encode_bitmap_call(index)) for index in word_indexes])
+    words = await reader.read(TICK_BITMAP, [(pool.address, [word_index]) for word_index in word_indexes])
     return [
         word_index * word_span + bit * pool.tick_spacing
         for word_index, (word,) in zip(word_indexes, words, strict=True)
@@ -63,8 +61,3 @@ async def _scan_tick_bitmap(reader: StateReader, pool: V3Pool) -> list[int]:
         for bit in range(TICKS_PER_BITMAP_WORD)
         if word & (1 << bit)
     ]
-
-
-@cache
-def _encode_bitmap_call(word_index: int) -> bytes:
-    return TICK_BITMAP.encode(word_index)

@@ -1,6 +1,12 @@
+"""ABI encoding of integers. Loading the pools takes up to a million calls, for which eth-abi is too slow."""
+
 WORD_BYTES = 32
 
 
+def encode_signed_words(*values: int) -> bytes:
+    return b"".join(value.to_bytes(WORD_BYTES, signed=True) for value in values)
+
+
 def decode_signed_words(data: bytes) -> list[int]:
-    """Split ABI-encoded integers into their values. Correct for signed types and unsigned ones below 256 bits."""
+    """Correct for signed types, and for unsigned values below 2 ** 255."""
     return [int.from_bytes(data[start : start + WORD_BYTES], signed=True) for start in range(0, len(data), WORD_BYTES)]

@@ -1,0 +1,55 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import { ActionError } from '../../../components/ActionError';
+import { Button } from '../../../components/Button';
+import { ConfirmationField, isConfirmationTyped } from '../../../components/ConfirmationField';
+import { FooterNote } from '../../../components/FooterNote';
+import { StepButton } from '../../../components/StepButton';
+import { hasSevereImpact } from '../../../ethereum/swapRules';
+import { QuoteCountdown } from './QuoteCountdown';
+import { useQuoteCountdown } from './useQuoteCountdown';
+
+const CONFIRMATION_WORD = 'confirm';
+
+/** The review's next action. Give it a new `key` for each quote, so that a typed confirmation covers only one. */
+export function SwapReviewFooter({ quote, flow, refresh, onSubmitted }) {
+  const remainingSeconds = useQuoteCountdown(quote);
+  const [confirmationText, setConfirmationText] = useState('');
+  const isImpactAccepted = !hasSevereImpact(quote) || isConfirmationTyped(confirmationText, CONFIRMATION_WORD);
+  const error = refresh.error ?? flow.error;
+
+  function renderAction() {
+    if (flow.nextStep.intent.kind === 'approve') {
+      return (
+        <>
+          <FooterNote>An approval lets Uniswap use this amount. It moves no tokens.</FooterNote>
+          <StepButton flow={flow} />
+        </>
+      );
+    }
+    if (remainingSeconds === 0 || flow.error?.code === 'slippage_exceeded') {
+      return (
+        <>
+          {!error && <QuoteCountdown remainingSeconds={0} />}
+          <Button label="Refresh quote" icon={RefreshCw} isLoading={refresh.isRunning} onPress={refresh.run} />
+        </>
+      );
+    }
+    return (
+      <>
+        {hasSevereImpact(quote) && (
+          <ConfirmationField word={CONFIRMATION_WORD} value={confirmationText} onChangeText={setConfirmationText} />
+        )}
+        <QuoteCountdown remainingSeconds={remainingSeconds} />
+        <StepButton flow={flow} disabled={!isImpactAccepted} onSubmitted={onSubmitted} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ActionError error={error} />
+      {renderAction()}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { DetailRow } from '../../../components/DetailRow';
+import { NetworkFeeRow } from '../../../components/NetworkFeeRow';
+import { OrderFundingWarning } from '../../../components/OrderFundingWarning';
+import { QueueNotice } from '../../../components/QueueNotice';
+import { Sheet } from '../../../components/Sheet';
+import { StepList } from '../../../components/StepList';
+import { getToken } from '../../../ethereum/catalog';
+import { getQuoteKind } from '../../../ethereum/swapIntent';
+import { formatTokenAmount } from '../../../utils/format';
+import { ReviewAmount } from '../ReviewAmount';
+import { PriceImpactNotice } from './PriceImpactNotice';
+import { SwapReviewFooter } from './SwapReviewFooter';
+import { formatMinReceived } from './swapText';
+import { useSwapReview } from './useSwapReview';
+
+/** Visible while `review`, `{ quote, slippageBps, approvalSteps, fees }`, is not null. */
+export function SwapReviewSheet({ review, onChange, onClose, onSubmitted }) {
+  const { steps, flow, refresh, remainingFeeWei } = useSwapReview(review, onChange);
+
+  return (
+    <Sheet
+      isVisible={review !== null}
+      title={review && `Review ${getQuoteKind(review.quote)}`}
+      footer={
+        flow.nextStep && (
+          <SwapReviewFooter
+            key={review.quote.requestedAt}
+            quote={review.quote}
+            flow={flow}
+            refresh={refresh}
+            onSubmitted={onSubmitted}
+          />
+        )
+      }
+      onClose={onClose}
+      onHide={refresh.clearError}
+    >
+      {review && <ReviewFigures quote={review.quote} slippageBps={review.slippageBps} feeWei={remainingFeeWei} />}
+      {flow.statuses[0] === 'current' && !flow.isBusy && <QueueNotice />}
+      {steps.length > 1 && <StepList steps={steps} statuses={flow.statuses} />}
+    </Sheet>
+  );
+}
+
+function ReviewFigures({ quote, slippageBps, feeWei }) {
+  const dstToken = getToken(quote.dstToken);
+  const srcAmount = BigInt(quote.srcAmount);
+  const dstAmount = BigInt(quote.dstAmount);
+  const isSwap = getQuoteKind(quote) === 'swap';
+
+  return (
+    <>
+      <ReviewAmount label="You pay" token={getToken(quote.srcToken)} amount={srcAmount} />
+      {isSwap ? (
+        <ReviewAmount
+          label="You receive about"
+          token={dstToken}
+          amount={dstAmount}
+          text={formatTokenAmount(dstAmount, dstToken.decimals)}
+        />
+      ) : (
+        <ReviewAmount label="You receive" token={dstToken} amount={dstAmount} />
+      )}
+      <PriceImpactNotice quote={quote} />
+      <OrderFundingWarning tokenAddress={quote.srcToken} spentAmount={srcAmount} />
+      <View>
+        {isSwap && <DetailRow label="Minimum received" value={formatMinReceived(quote, slippageBps)} />}
+        <NetworkFeeRow feeWei={feeWei} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import { Text } from './Text';
+
+export function FieldLabel({ children }) {
+  return (
+    <Text variant="secondary" weight="semibold">
+      {children}
+    </Text>
+  );
+}

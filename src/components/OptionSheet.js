@@ -1,0 +1,33 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+
+export function OptionSheet({ isVisible, title, options, value, onChange, onClose }) {
+  function selectOption(option) {
+    onChange(option.value);
+    onClose();
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+      <View role="radiogroup">
+        {options.map(option => (
+          <ListRow
+            key={option.value}
+            role="radio"
+            aria-checked={option.value === value}
+            isInset={false}
+            left={option.icon && <IconCircle icon={option.icon} />}
+            title={option.label}
+            subtitle={option.description}
+            right={option.value === value && <Icon icon={Check} size={20} color="accentText" strokeWidth={2.4} />}
+            onPress={() => selectOption(option)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak `message` whenever it changes to a non-empty string. */
+export function useAnnouncement(message) {
+  const text = typeof message === 'string' ? message : '';
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}

@@ -1,0 +1,89 @@
+import { ETHER_ADDRESS, getToken } from './catalog';
+
+/**
+ * A row of Activity. It has a transaction record's fields; the kinds 'receive', 'redeem' and 'fill' come from the
+ * server and have no nonce and no fee.
+ */
+const ENTRY_DEFAULTS = {
+  status: 'confirmed',
+  hash: null,
+  from: null,
+  to: null,
+  fromToken: null,
+  amountIn: null,
+  feeWei: null,
+  blockNumber: null,
+  minedAt: null,
+};
+
+const REDEMPTION_STATUSES = { pending: 'pending', paid: 'confirmed', failed: 'failed' };
+
+/** Merges everything that happened to `wallet` into one list, newest first, with each event once. */
+export function buildActivity(wallet, { transactions, transfers, redemptions, orders }) {
+  const payouts = [
+    ...redemptions.filter(({ address }) => address === wallet.address).map(convertRedemption),
+    ...orders.filter(({ maker, status }) => maker === wallet.address && status === 'filled').map(convertFill),
+  ];
+  const listedHashes = new Set([...transactions, ...payouts].map(entry => entry.hash));
+  const receipts = transfers
+    .filter(transfer => transfer.hash === null || !listedHashes.has(transfer.hash))
+    .map(transfer => convertTransfer(transfer, payouts))
+    .filter(entry => BigInt(entry.amountOut) > 0n);
+
+  return [...transactions, ...payouts, ...receipts]
+    .filter(hasKnownTokens)
+    .map(entry => ({ ...ENTRY_DEFAULTS, ...entry, walletId: wallet.id, timestamp: getTimestamp(entry) }))
+    .reverse()
+    .sort((first, second) => second.timestamp - first.timestamp);
+}
+
+function convertRedemption({ id, kind, codeSuffix, tokenAddress, amount, status, txHash, createdAt }) {
+  return {
+    id: `redemption:${id}`,
+    kind: 'redeem',
+    status: REDEMPTION_STATUSES[status],
+    failureReason: status === 'failed' ? 'payout_failed' : null,
+    hash: txHash,
+    toToken: tokenAddress,
+    amountOut: amount,
+    codeKind: kind,
+    codeSuffix,
+    createdAt,
+  };
+}
+
+function convertFill({ id, srcToken, dstToken, srcAmount, dstAmount, fillTx, fillBlockNumber, filledAt }) {
+  return {
+    id: `order:${id}`,
+    kind: 'fill',
+    hash: fillTx,
+    fromToken: srcToken,
+    toToken: dstToken,
+    amountIn: srcAmount,
+    amountOut: dstAmount,
+    blockNumber: fillBlockNumber,
+    minedAt: filledAt,
+  };
+}
+
+function convertTransfer({ id, hash, tokenAddress, from, amount, blockNumber, minedAt }, payouts) {
+  // Ether from a contract has no log and so no hash. It is the block's total, which includes that block's fills.
+  const filledWei = hash === null ? sumEtherPayouts(payouts, blockNumber) : 0n;
+  const amountOut = (BigInt(amount) - filledWei).toString();
+  return { id: `transfer:${id}`, kind: 'receive', hash, from, toToken: tokenAddress, amountOut, blockNumber, minedAt };
+}
+
+function sumEtherPayouts(payouts, blockNumber) {
+  return payouts
+    .filter(payout => payout.toToken === ETHER_ADDRESS && payout.blockNumber === blockNumber)
+    .reduce((sum, payout) => sum + BigInt(payout.amountOut), 0n);
+}
+
+/** A newer server can know tokens that this version of the app does not. */
+function hasKnownTokens({ fromToken, toToken }) {
+  return [fromToken, toToken].every(tokenAddress => !tokenAddress || getToken(tokenAddress));
+}
+
+function getTimestamp({ minedAt, createdAt }) {
+  return Date.parse(minedAt ?? createdAt);
+}

@@ -1,0 +1,102 @@
+import { ETHER_ADDRESS } from './catalog';
+import { getAttemptFields, getCurrentAttempt, UNMINED_FIELDS } from './transactionRecord';
+
+export const DROP_TIMEOUT_MS = 30 * 60_000;
+// Behind a load balancer, the node that reports a used nonce can be a block ahead of the one asked for the receipt.
+export const NODE_LAG_TOLERANCE_MS = 15_000;
+
+/**
+ * Returns the changes to a record that follow from the node's answers.
+ *
+ * `nonces` must be read before `lookups`, which holds one GET /tx result per attempt. In the opposite order, a
+ * transaction mined between the two reads would appear to have lost its nonce.
+ */
+export function resolveStatus(transaction, { nonces, lookups, now }) {
+  const minedLookup = lookups.find(lookup => lookup.receipt);
+  if (minedLookup) {
+    return { ...resolveMined(transaction, minedLookup), lastSeenAt: now, nonceUsedAt: now };
+  }
+  if (nonces.latest > transaction.nonce) {
+    return resolveUsedNonce(transaction, (nonces.finalized ?? 0) > transaction.nonce, now);
+  }
+
+  const currentAttempt = getCurrentAttempt(transaction);
+  const changes = {
+    ...UNMINED_FIELDS,
+    ...getAttemptFields(currentAttempt ?? transaction.attempts[0]),
+    nonceUsedAt: null,
+  };
+  if (lookups.some(lookup => lookup.status === 'pending')) {
+    return { ...changes, status: 'pending', lastSeenAt: now };
+  }
+  if (!currentAttempt) {
+    return { ...changes, status: 'failed', failureReason: 'rejected' };
+  }
+  return { ...changes, status: now - transaction.lastSeenAt >= DROP_TIMEOUT_MS ? 'dropped' : 'pending' };
+}
+
+function resolveUsedNonce(transaction, isFinal, now) {
+  const nonceUsedAt = transaction.nonceUsedAt ?? now;
+  if (!isFinal && now - nonceUsedAt < NODE_LAG_TOLERANCE_MS) {
+    return { nonceUsedAt };
+  }
+  const failureReason = getCurrentAttempt(transaction) ? 'replaced' : 'rejected';
+  return { ...UNMINED_FIELDS, status: 'failed', failureReason, nonceUsedAt, isFinal };
+}
+
+function resolveMined(transaction, { hash, status, receipt }) {
+  const attempt = transaction.attempts.find(candidate => candidate.hash === hash);
+  const failureReason = findFailureReason(attempt.intent, transaction.from, status, receipt);
+  return {
+    ...getAttemptFields(attempt),
+    ...(failureReason ? {} : readAmounts(attempt.intent, transaction.from, receipt)),
+    status: failureReason ? 'failed' : 'confirmed',
+    failureReason,
+    revertCode: receipt.failure?.code ?? null,
+    feeWei: receipt.feeWei,
+    blockNumber: receipt.blockNumber,
+    minedAt: receipt.minedAt,
+    isFinal: receipt.isFinalized,
+  };
+}
+
+function findFailureReason(intent, sender, status, receipt) {
+  if (intent.isCancellation) {
+    return 'cancelled';
+  }
+  if (status === 'failed') {
+    return 'reverted';
+  }
+  // Some tokens return false instead of reverting, which leaves a successful receipt without a Transfer log.
+  if (isTokenSend(intent) && sumTransfers(receipt, intent.fromToken, 'from', sender) === 0n) {
+    return 'no_transfer';
+  }
+  return null;
+}
+
+function readAmounts(intent, sender, receipt) {
+  const { kind, fromToken, toToken } = intent;
+  const sentAmount = sumTransfers(receipt, fromToken, 'from', sender);
+  if (isTokenSend(intent)) {
+    return { amountIn: sentAmount.toString() };
+  }
+  if (kind !== 'swap') {
+    return {};
+  }
+
+  const refundedAmount = sumTransfers(receipt, fromToken, 'to', sender);
+  const amountIn = fromToken === ETHER_ADDRESS ? receipt.wrappedWei : sentAmount - refundedAmount;
+  const amountOut = toToken === ETHER_ADDRESS ? receipt.unwrappedWei : sumTransfers(receipt, toToken, 'to', sender);
+  return { amountIn: amountIn.toString(), amountOut: amountOut.toString() };
+}
+
+function isTokenSend(intent) {
+  return intent.kind === 'send' && intent.fromToken !== ETHER_ADDRESS;
+}
+
+/** Sums the receipt's transfers of `tokenAddress` whose `direction` field, 'from' or 'to', is `address`. */
+function sumTransfers(receipt, tokenAddress, direction, address) {
+  return receipt.transfers
+    .filter(transfer => transfer.tokenAddress === tokenAddress && transfer[direction] === address)
+    .reduce((sum, transfer) => sum + BigInt(transfer.amount), 0n);
+}

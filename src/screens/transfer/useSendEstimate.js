@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { estimateSend } from '../../actions/sendActions';
+import { createSendIntent } from '../../ethereum/intents';
+import { buildRequest } from '../../ethereum/transactionRequest';
+import { usePolledResource } from '../../hooks/usePolledResource';
+import { selectIsOffline } from '../../slices/connectionSlice';
+import { captureResult } from '../../utils/captureResult';
+
+/** Simulates a send once a block, and returns its request. `lastEstimate` stays while a changed send is estimated. */
+export function useSendEstimate({ token, recipient, amount, isMax, speed }, { debounceMs, isPaused = false }) {
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const isOffline = useSelector(selectIsOffline);
+
+  const loadEstimate = useCallback(
+    () => dispatch(estimateSend(createSendIntent({ token, recipient, amount, isMax }))),
+    [dispatch, token, recipient, amount, isMax],
+  );
+  const estimate = usePolledResource(loadEstimate, { debounceMs, isPaused: isPaused || isOffline || !isFocused });
+  const request = captureResult(() => estimate.data && buildRequest(estimate.data, speed));
+
+  return {
+    request: request.value,
+    error: estimate.error ?? request.error,
+    recipientType: estimate.data?.recipientType,
+    lastEstimate: estimate.lastData,
+    reload: estimate.reload,
+  };
+}

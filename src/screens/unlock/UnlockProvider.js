@@ -22,7 +22,7 @@ export function UnlockProvider({ children }) {
   const [prompt, setPrompt] = useState(null);
   const resolvePromptRef = useRef(null);
   const isCovered = isLocked || prompt !== null;
-  useSuspendModals(isCovered || !isForeground);
+  useSuspendModals(isCovered);
 
   // A second request, such as a double tap, is cancelled: one PIN entry approves one action.
   const requestDataKey = useCallback(async ({ reason } = {}) => {

@@ -1,0 +1,10 @@
+import { AppState } from 'react-native';
+
+export const appState = {
+  getCurrent: () => AppState.currentState,
+
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+};

@@ -29,5 +29,9 @@ export function refreshPrices() {
 }
 
 export function refreshSparklines() {
-  return refreshResource('sparklines', (marketApi, currency) => marketApi.fetchSparklines(currency), sparklinesReceived);
+  return refreshResource(
+    'sparklines',
+    (marketApi, currency) => marketApi.fetchSparklines(currency),
+    sparklinesReceived,
+  );
 }

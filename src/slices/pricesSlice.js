@@ -61,6 +61,7 @@ export const selectPrices = state => selectCache(state).quotes;
  */
 export const selectPrice = (state, priceId) => selectPrices(state)[priceId];
 
+export const selectChange24h = (state, priceId) => selectPrice(state, priceId)?.change24h;
 export const selectSparkline = (state, priceId) => selectCache(state).sparklines[priceId];
 export const selectPricesFetchedAt = state => selectCache(state).fetchedAt;
 export const selectHasPrices = state => selectPricesFetchedAt(state) !== null;

@@ -1,5 +1,6 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { getToken } from '../ethereum/catalog';
 
 /**
  * `syncedTokenAddresses` is the list that the server last returned. Its difference from `tokenAddresses` is the set of
@@ -16,8 +17,10 @@ export const watchlistSlice = createSlice({
         state.tokenAddresses.push(tokenAddress);
       }
     },
+    /** Changes only the order: a sync during the drag may have added or removed a token. */
     watchlistReordered(state, { payload: tokenAddresses }) {
-      state.tokenAddresses = tokenAddresses;
+      const orderedAddresses = tokenAddresses.filter(address => state.tokenAddresses.includes(address));
+      state.tokenAddresses = [...new Set([...orderedAddresses, ...state.tokenAddresses])];
     },
     /** Stores the server's answer to `sentTokenAddresses`, keeping edits made while the request was in flight. */
     watchlistSynced(state, { payload: { sentTokenAddresses, tokenAddresses } }) {
@@ -43,3 +46,8 @@ export const { watchlistToggled, watchlistReordered, watchlistSynced, watchlistS
 export const selectWatchlist = state => state.watchlist.tokenAddresses;
 export const selectSyncedWatchlist = state => state.watchlist.syncedTokenAddresses;
 export const selectIsWatched = (state, tokenAddress) => selectWatchlist(state).includes(tokenAddress);
+
+/** Leaves out tokens that this version's catalog lacks, which another device may have starred. */
+export const selectWatchedTokens = createSelector(selectWatchlist, addresses =>
+  addresses.map(getToken).filter(Boolean),
+);

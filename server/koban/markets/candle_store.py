@@ -2,7 +2,9 @@
 
 import asyncio
 from collections.abc import Sequence
+from typing import cast
 
+from psycopg import AsyncConnection, sql
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -12,11 +14,13 @@ from koban.markets.candle_queries import CANDLE_COLUMNS, SERIES_COLUMNS
 from koban.markets.candles import Candle, Series, aggregate_samples, merge_candles
 from koban.markets.intervals import get_timestamp
 from koban.markets.models import BlockSample, CandleCoverage, StoredCandle
-from koban.node.transport import split_into_chunks
 
 # The most blocks that one transaction adds, and so the most work that an interruption loses.
 SEGMENT_BLOCK_COUNT = 3_600
-ROWS_PER_STATEMENT = 1_000
+
+COPY_STATEMENT = sql.SQL("COPY candles ({}) FROM STDIN").format(
+    sql.SQL(", ").join(map(sql.Identifier, Series._fields + Candle._fields))
+)
 
 
 async def get_or_create_coverage(session_factory: SessionFactory, finalized_block: int) -> CandleCoverage:
@@ -35,7 +39,7 @@ async def extend_candles(session_factory: SessionFactory, samples: Sequence[Bloc
     Return False, and change nothing, if another process has moved that end.
     """
     first_block, last_block = samples[0].block_number, samples[-1].block_number
-    candles_by_series = await asyncio.to_thread(lambda: dict(aggregate_samples(samples, get_timestamp())))
+    candles_by_series = await asyncio.to_thread(aggregate_samples, samples, get_timestamp())
     async with session_factory.begin() as session:
         coverage = (await session.exec(select(CandleCoverage).with_for_update())).one()
         if first_block == coverage.last_block + 1:
@@ -44,12 +48,12 @@ async def extend_candles(session_factory: SessionFactory, samples: Sequence[Bloc
             coverage.first_block = first_block
         else:
             return False
-        await _merge_into_stored_candles(session, candles_by_series)
+        await merge_into_stored_candles(session, candles_by_series)
         await session.exec(delete(BlockSample).where(col(BlockSample.block_number) <= last_block))
     return True
 
 
-async def _merge_into_stored_candles(session: AsyncSession, candles_by_series: dict[Series, list[Candle]]) -> None:
+async def merge_into_stored_candles(session: AsyncSession, candles_by_series: dict[Series, list[Candle]]) -> None:
     periods = {(series.interval, candle.time) for series, candles in candles_by_series.items() for candle in candles}
     connection = await session.connection()
     replaced_rows = await connection.execute(
@@ -60,10 +64,8 @@ async def _merge_into_stored_candles(session: AsyncSession, candles_by_series: d
     for price_id, currency, interval, *values in replaced_rows:
         candles_by_series.setdefault(Series(price_id, currency, interval), []).append(Candle(*values))
 
-    rows = [
-        series._asdict() | candle._asdict()
-        for series, candles in candles_by_series.items()
-        for candle in merge_candles(candles, series.interval)
-    ]
-    for chunk in split_into_chunks(rows, ROWS_PER_STATEMENT):
-        await connection.execute(insert(StoredCandle), chunk)
+    driver_connection = cast(AsyncConnection, (await connection.get_raw_connection()).driver_connection)
+    async with driver_connection.cursor().copy(COPY_STATEMENT) as copy:
+        for series, candles in candles_by_series.items():
+            for candle in merge_candles(candles, series.interval):
+                await copy.write_row([*map(str, series), *candle])

@@ -53,14 +53,21 @@ def merge_candles(candles: Iterable[Candle], interval: Interval) -> list[Candle]
     return merged_candles
 
 
-def aggregate_samples(samples: Sequence[BlockSample], now: int) -> Iterator[tuple[Series, list[Candle]]]:
-    """Yield the candles of every series, less those that are already past retention at `now`."""
-    for price_id, currency in product(PRICE_IDS, Currency):
-        shortest_candles = merge_candles(convert_samples(samples, price_id, currency), Interval.M5)
-        for interval in Interval:
-            start_time = get_retention_start_time(interval, now)
-            if retained_candles := [candle for candle in shortest_candles if candle.time >= start_time]:
-                yield Series(price_id, currency, interval), merge_candles(retained_candles, interval)
+def aggregate_intervals(candles: Iterable[Candle], now: int) -> Iterator[tuple[Interval, list[Candle]]]:
+    """Yield `candles` merged into each interval, less those that are already past retention at `now`."""
+    shortest_candles = merge_candles(candles, Interval.M5)
+    for interval in Interval:
+        start_time = get_retention_start_time(interval, now)
+        if retained_candles := [candle for candle in shortest_candles if candle.time >= start_time]:
+            yield interval, merge_candles(retained_candles, interval)
+
+
+def aggregate_samples(samples: Sequence[BlockSample], now: int) -> dict[Series, list[Candle]]:
+    return {
+        Series(price_id, currency, interval): candles
+        for price_id, currency in product(PRICE_IDS, Currency)
+        for interval, candles in aggregate_intervals(convert_samples(samples, price_id, currency), now)
+    }
 
 
 def divide_candles(base_candles: Iterable[Candle], quote_candles: Iterable[Candle]) -> list[Candle]:

@@ -1,0 +1,4 @@
+// PLACEHOLDER: the owner overwrites this file.
+export function TokenDetailScreen() {
+  return null;
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import { deleteAlert } from '../../actions/alertActions';
+import { ActionError } from '../../components/ActionError';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Sheet } from '../../components/Sheet';
+import { showToast } from '../../components/Toast';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { Routes } from '../../navigation/routes';
+import { selectIsOffline } from '../../slices/connectionSlice';
+import { formatPrice } from '../../utils/format';
+import { describeAlert, formatDayAndTime, getAlertToken } from './alertText';
+
+export function AlertDetailSheet({ isVisible, alert, price, onClose }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isOffline = useSelector(selectIsOffline);
+  const token = getAlertToken(alert);
+
+  const deletion = useAsyncAction(async () => {
+    await dispatch(deleteAlert(alert.id));
+    showToast('Alert deleted');
+  });
+
+  function openChart() {
+    onClose();
+    navigation.navigate(Routes.TOKEN_DETAIL, { tokenAddress: token.address });
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        label="Delete alert"
+        variant="danger"
+        disabled={isOffline}
+        isLoading={deletion.isRunning}
+        onPress={deletion.run}
+      />
+      <Button label="View chart" onPress={openChart} />
+    </ButtonRow>
+  );
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={describeAlert(alert)}
+      footer={footer}
+      onClose={onClose}
+      onHide={deletion.clearError}
+    >
+      <Card>
+        <DetailRow label="Token" value={token.name} />
+        {price !== undefined && <DetailRow label="Current price" value={formatPrice(price, alert.currency)} />}
+        <DetailRow label="Created" value={formatDayAndTime(alert.createdAt)} />
+        {alert.status === 'triggered' && <DetailRow label="Triggered" value={formatDayAndTime(alert.triggeredAt)} />}
+      </Card>
+      <OfflineBanner message="Deleting needs a connection." />
+      <ActionError error={deletion.error} />
+    </Sheet>
+  );
+}

@@ -1,17 +1,19 @@
 """PostgreSQL connections, sessions and column types."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Annotated
 
 import psycopg
+import sqlalchemy.exc
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from psycopg.conninfo import make_conninfo
-from sqlalchemy import URL, Dialect, Numeric, TypeDecorator, make_url
+from sqlalchemy import ARRAY, URL, ColumnElement, Dialect, Numeric, String, TypeDecorator, any_, literal, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlalchemy.orm import Mapped
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
@@ -25,6 +27,8 @@ CONNECTION_PARAMETERS = {
     "keepalives_count": 3,
     "tcp_user_timeout": 20_000,
 }
+
+DATABASE_OUTAGE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -41,6 +45,11 @@ class Uint256(TypeDecorator[int]):
 
 def get_utc_now() -> datetime:
     return datetime.now(UTC)
+
+
+def is_any_of(column: Mapped[str], values: Iterable[str]) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, but with one array parameter, since a statement takes at most 65,535 parameters."""
+    return column == any_(literal(list(values), ARRAY(String)))
 
 
 def build_engine_url(database_url: str) -> URL:

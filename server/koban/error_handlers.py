@@ -3,13 +3,13 @@
 from collections.abc import Callable, Coroutine
 from typing import Any
 
-import sqlalchemy.exc
 import structlog
 from fastapi import Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
+from koban.database import DATABASE_OUTAGE_ERRORS
 from koban.errors import ApiError, ErrorResponse
 from koban.node.errors import NodeError
 
@@ -49,7 +49,7 @@ async def handle_node_error(request: Request, error: NodeError) -> Response:
     return build_error_response(ApiError(503, "node_unavailable", "Koban can't reach Ethereum. Try again shortly."))
 
 
-async def handle_database_outage(request: Request, error: sqlalchemy.exc.SQLAlchemyError) -> Response:
+async def handle_database_outage(request: Request, error: Exception) -> Response:
     logger.warning("database_request_failed", error_type=type(error.__cause__ or error).__name__)
     return build_error_response(ApiError(503, "database_unavailable", "Koban is unavailable. Try again shortly."))
 
@@ -64,7 +64,6 @@ EXCEPTION_HANDLERS: dict[int | type[Exception], Callable[[Request, Any], Corouti
     RequestValidationError: handle_validation_error,
     HTTPException: handle_http_error,
     NodeError: handle_node_error,
-    sqlalchemy.exc.OperationalError: handle_database_outage,
-    sqlalchemy.exc.TimeoutError: handle_database_outage,
+    **dict.fromkeys(DATABASE_OUTAGE_ERRORS, handle_database_outage),
     Exception: handle_unexpected_error,
 }

@@ -35,6 +35,7 @@ class DatabaseSettings(EnvironmentSettings):
 class NodeSettings(EnvironmentSettings):
     node_url: RpcUrl = Field(repr=False)
     broadcast_url: RpcUrl | None = Field(default=None, repr=False)
+    relay_retention_seconds: PositiveInt = 300
     chain_id: PositiveInt = 1
     block_poll_interval_seconds: PositiveFloat = 1
     max_block_age_seconds: PositiveInt = 60
@@ -60,6 +61,7 @@ class Settings(DatabaseSettings, NodeSettings):
     max_gas_stipend_wei: NonNegativeInt = 10**16
 
     requests_per_minute: PositiveInt = 12_000
+    max_socket_count: PositiveInt = 10_000
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
 

@@ -1,28 +1,21 @@
 """The checks that an API or worker process passes before it serves anything."""
 
-from sqlalchemy.exc import OperationalError
-
-from koban.catalog.abi import ContractFunction
 from koban.catalog.contracts import CONTRACTS, FEEDS
+from koban.catalog.erc20 import DECIMALS
 from koban.catalog.tokens import ERC20_TOKENS
-from koban.database import SessionFactory
+from koban.database import SessionFactory, open_database
 from koban.errors import StartupError
 from koban.migrations import fetch_database_revision, get_head_revision
-from koban.node.client import NodeClient
-from koban.node.errors import NodeError
+from koban.node.client import NodeClient, open_node
 from koban.node.types import Call
 from koban.settings import Settings
 
-DECIMALS = ContractFunction("decimals", [], ["uint256"])
 FEED_DECIMALS = 8
 
 
-async def check_database(session_factory: SessionFactory) -> None:
-    try:
-        async with session_factory() as session:
-            revision = await fetch_database_revision(session)
-    except OperationalError as error:
-        raise StartupError(f"cannot connect to DATABASE_URL: {error.orig}") from error
+async def check_migrations(session_factory: SessionFactory) -> None:
+    async with session_factory() as session:
+        revision = await fetch_database_revision(session)
     head_revision = get_head_revision()
     if revision != head_revision:
         raise StartupError(f"database is at revision {revision}, expected {head_revision}: run `koban migrate`")
@@ -54,11 +47,9 @@ async def check_decimals(node: NodeClient) -> None:
             raise StartupError(f"{name} has {int.from_bytes(result[:32])} decimals, expected {expected_decimals}")
 
 
-async def run_startup_checks(settings: Settings, session_factory: SessionFactory, node: NodeClient) -> None:
-    await check_database(session_factory)
-    try:
+async def run_startup_checks(settings: Settings) -> None:
+    async with open_database(settings.database_url) as session_factory, open_node(settings.node_url) as node:
+        await check_migrations(session_factory)
         await check_chain_id(node, settings.chain_id)
         await check_contract_code(node, settings.settlement_address)
         await check_decimals(node)
-    except NodeError as error:
-        raise StartupError(f"cannot read from NODE_URL: {error}") from error

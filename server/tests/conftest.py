@@ -19,6 +19,8 @@ from tests.support.events import record_events
 from tests.support.node_proxy import start_node_proxy
 from tests.support.settings import create_test_settings
 
+pytest_plugins = ["tests.support.accounts", "tests.support.mail"]
+
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, database=None, suppress_health_check=[HealthCheck.too_slow]
 )

@@ -2,6 +2,8 @@
 
 from koban.catalog.abi import ContractFunction, compute_event_topic
 
+DECIMALS = ContractFunction("decimals", [], ["uint256"])
+TOTAL_SUPPLY = ContractFunction("totalSupply", [], ["uint256"])
 BALANCE_OF = ContractFunction("balanceOf", ["address"], ["uint256"])
 ALLOWANCE = ContractFunction("allowance", ["address", "address"], ["uint256"])
 TRANSFER = ContractFunction("transfer", ["address", "uint256"], ["bool"])

@@ -1,13 +1,13 @@
 """Receives the events of every process through PostgreSQL's LISTEN."""
 
 import asyncio
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable
 from typing import NoReturn
 
 import psycopg
 import structlog
 
-from koban.database import connect_directly
+from koban.database import DATABASE_OUTAGE_ERRORS, connect_directly
 from koban.events.publisher import CHANNEL, decode_payload
 
 RECONNECT_DELAY_SECONDS = 1
@@ -16,7 +16,7 @@ logger = structlog.get_logger()
 
 
 async def listen_for_events(
-    database_url: str, on_event: Callable[[str, str], None], on_connect: Callable[[], None]
+    database_url: str, on_event: Callable[[str, str], None], on_connect: Callable[[], Awaitable[None]]
 ) -> NoReturn:
     """Call `on_event(recipient, event_json)` until cancelled.
 
@@ -26,9 +26,9 @@ async def listen_for_events(
         try:
             async with await connect_directly(database_url) as connection:
                 await connection.execute(f"LISTEN {CHANNEL}")
-                on_connect()
+                await on_connect()
                 async for notification in connection.notifies():
                     on_event(*decode_payload(notification.payload))
-        except psycopg.OperationalError:
+        except (psycopg.OperationalError, *DATABASE_OUTAGE_ERRORS):
             logger.warning("event_listener_disconnected")
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)

@@ -41,15 +41,13 @@ BlockStep = Callable[[BlockUpdate], Awaitable[None]]
 
 class BlockFollower:
     def __init__(self, node: NodeClient, steps: Sequence[BlockStep]) -> None:
+        # The most recent block that every step has received.
+        self.latest_block: Block | None = None
         self._node = node
         self._steps = steps
         self._history: deque[BlockWithLogs] = deque(maxlen=HISTORY_BLOCK_COUNT)
         self._failed_step_indexes: set[int] = set()
         self._lock = asyncio.Lock()
-
-    @property
-    def latest_block(self) -> Block | None:
-        return self._history[-1].block if self._history else None
 
     @property
     def failed_step_count(self) -> int:
@@ -59,13 +57,16 @@ class BlockFollower:
     async def run(self, interval_seconds: float, stop_event: asyncio.Event) -> None:
         """Poll until `stop_event` is set. The poll in progress is completed first."""
         while not stop_event.is_set():
-            try:
-                await self.poll()
-            except NodeError as error:
-                logger.warning("block_poll_failed", reason=str(error))
-            except Exception:
-                logger.exception("block_poll_failed")
+            await self.try_poll()
             await wait_for_stop(stop_event, interval_seconds)
+
+    async def try_poll(self) -> None:
+        try:
+            await self.poll()
+        except NodeError as error:
+            logger.warning("block_poll_failed", reason=str(error))
+        except Exception:
+            logger.exception("block_poll_failed")
 
     async def poll(self) -> None:
         """Deliver every block up to the node's head. After a `NodeError`, the next poll resumes at the same block."""
@@ -112,3 +113,4 @@ class BlockFollower:
                 self._failed_step_indexes.add(step_index)
             else:
                 self._failed_step_indexes.discard(step_index)
+        self.latest_block = entry.block

@@ -8,9 +8,11 @@ from collections.abc import Sequence
 from itertools import accumulate
 
 from koban.catalog.abi import ContractFunction
+from koban.catalog.contracts import CONTRACTS
 from koban.node.types import Call
 
 AGGREGATE3 = ContractFunction("aggregate3", ["(address,bool,bytes)[]"], ["(bool,bytes)[]"])
+GET_ETH_BALANCE = ContractFunction("getEthBalance", ["address"], ["uint256"])
 WORD_BYTES = 32
 # The array's offset and length precede the offsets of its elements.
 HEADER_BYTES = 2 * WORD_BYTES
@@ -27,7 +29,7 @@ def read_word(data: bytes, offset: int) -> int:
 
 
 def encode_call(call: Call) -> bytes:
-    target = bytes.fromhex(call.target[2:]).rjust(WORD_BYTES, b"\0")
+    target = encode_word(int(call.target, 16))
     allow_failure = encode_word(True)
     data_offset = encode_word(3 * WORD_BYTES)
     padding = bytes(-len(call.data) % WORD_BYTES)
@@ -51,6 +53,10 @@ def decode_results(return_data: bytes) -> list[bytes | None]:
         data_offset = result_offset + 3 * WORD_BYTES
         results.append(return_data[data_offset : data_offset + byte_count] if is_success and byte_count else None)
     return results
+
+
+def build_ether_balance_call(address: str) -> Call:
+    return Call(CONTRACTS.multicall3, GET_ETH_BALANCE.selector + encode_word(int(address, 16)))
 
 
 def calculate_max_call_count(max_total_bytes: int, max_return_bytes: int) -> int:

@@ -8,6 +8,7 @@ from web3.exceptions import TransactionNotFound
 from web3.types import LogReceipt
 
 from koban.addresses import to_checksum
+from koban.catalog.contracts import CONTRACTS
 from koban.catalog.erc20 import TRANSFER_TOPIC
 from koban.catalog.tokens import ETHER_ADDRESS, TOKENS_BY_ADDRESS
 from koban.node.client import NodeClient
@@ -79,3 +80,8 @@ def decode_token_transfers(logs: Iterable[Log]) -> list[TokenTransfer]:
         for log in logs
         if is_token_transfer(log)
     ]
+
+
+def sum_weth_events(logs: Iterable[Log], topic: str) -> int:
+    """Return the total wei of WETH9's `Deposit` or `Withdrawal` events, as selected by `topic`."""
+    return sum(int.from_bytes(log.data) for log in logs if log.address == CONTRACTS.weth and log.topics[0] == topic)

@@ -38,7 +38,11 @@ class PublishedEvents:
 async def record_events(database_url, session_factory):
     events = PublishedEvents(session_factory)
     connected = asyncio.Event()
-    task = asyncio.create_task(listen_for_events(database_url, events.record, connected.set))
+
+    async def mark_connected():
+        connected.set()
+
+    task = asyncio.create_task(listen_for_events(database_url, events.record, mark_connected))
     try:
         await asyncio.wait_for(connected.wait(), TIMEOUT_SECONDS)
         yield events

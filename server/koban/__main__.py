@@ -1,0 +1,3 @@
+from koban.cli import app
+
+app(prog_name="koban")

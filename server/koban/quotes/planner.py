@@ -39,7 +39,9 @@ def plan_routes(graph: PoolGraph, src_token: str, dst_token: str, src_amount: in
 
 def _select_best_route(routes: list[Route], dst_per_gas: float) -> Route | None:
     """Rank by net output. A route with no output comes last, however little gas it uses."""
-    return max(routes, key=lambda route: (route.dst_amount > 0, calculate_net_output([route], dst_per_gas)), default=None)
+    return max(
+        routes, key=lambda route: (route.dst_amount > 0, calculate_net_output([route], dst_per_gas)), default=None
+    )
 
 
 def _sum_impact_losses(routes: list[Route]) -> float:

@@ -16,7 +16,7 @@ def apply_routes(graph: PoolGraph, routes: Iterable[QuoteRoute]) -> PoolGraph:
     for route in routes:
         amount = route.src_amount
         for hop in route.hops:
-            pool = _get_pool(graph, hop)
+            pool = get_pool(graph, hop)
             result = pool.simulate_swap(hop.src_token, amount)
             if result is None:
                 raise ValueError("routes exceed the liquidity of graph")
@@ -35,6 +35,6 @@ def calculate_max_rates(graph: PoolGraph, src_token: str) -> dict[str, float]:
     return max_rates
 
 
-def _get_pool(graph: PoolGraph, quote_hop: QuoteHop) -> Pool:
+def get_pool(graph: PoolGraph, quote_hop: QuoteHop) -> Pool:
     pools = (hop.pool for hop in graph.hops[quote_hop.src_token][quote_hop.dst_token])
     return next(pool for pool in pools if pool.protocol == quote_hop.protocol and pool.fee == quote_hop.fee)

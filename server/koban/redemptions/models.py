@@ -108,8 +108,8 @@ class Payout(SQLModel, table=True):
     claim_hash: str
     address: str
     is_stipend_due: bool
-    transfer_id: int | None = Field(default=None, foreign_key="outgoing_transaction.id")
-    stipend_id: int | None = Field(default=None, foreign_key="outgoing_transaction.id")
+    transfer_id: int | None = Field(default=None, foreign_key="outgoing_transactions.id")
+    stipend_id: int | None = Field(default=None, foreign_key="outgoing_transactions.id")
     created_at: datetime = Field(default_factory=get_utc_now)
 
     transfer: OutgoingTransaction | None = _relate_transaction("Payout.transfer_id")

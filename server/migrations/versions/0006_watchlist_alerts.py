@@ -25,6 +25,7 @@ def upgrade() -> None:
         sa.Column("target", sa.Numeric, nullable=False),
         sa.Column("currency", sa.String(3), nullable=False),
         sa.Column("status", sa.String(9), nullable=False),
+        sa.Column("armed_block_timestamp", sa.BigInteger, nullable=False),
         sa.Column("triggered_at", sa.DateTime(timezone=True)),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
     )

@@ -44,8 +44,8 @@ def upgrade() -> None:
         sa.Column("claim_hash", sa.String, nullable=False),
         sa.Column("address", sa.String, nullable=False),
         sa.Column("is_stipend_due", sa.Boolean, nullable=False),
-        sa.Column("transfer_id", sa.Integer, sa.ForeignKey("outgoing_transaction.id")),
-        sa.Column("stipend_id", sa.Integer, sa.ForeignKey("outgoing_transaction.id")),
+        sa.Column("transfer_id", sa.Integer, sa.ForeignKey("outgoing_transactions.id")),
+        sa.Column("stipend_id", sa.Integer, sa.ForeignKey("outgoing_transactions.id")),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
     )
 

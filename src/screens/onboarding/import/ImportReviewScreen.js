@@ -4,7 +4,7 @@ import { ActionError } from '../../../components/ActionError';
 import { WalletArt } from '../../../components/art/WalletArt';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { FullAddress } from '../../../components/FullAddress';
+import { AddressText } from '../../../components/AddressText';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { StateView } from '../../../components/StateView';
@@ -67,7 +67,7 @@ export function ImportReviewScreen({ navigation }) {
     >
       <StateView art={<WalletArt />} title={title} message={message}>
         <Card variant="filled">
-          <FullAddress address={draft.address} />
+          <AddressText address={draft.address} align="center" />
         </Card>
       </StateView>
     </Screen>

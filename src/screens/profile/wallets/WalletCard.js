@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { FullAddress } from '../../../components/FullAddress';
+import { AddressText } from '../../../components/AddressText';
 import { Text } from '../../../components/Text';
 import { useCopy } from '../../../hooks/useCopy';
 import { spacing } from '../../../theme/metrics';
@@ -23,7 +23,7 @@ export function WalletCard({ wallet }) {
       <Text variant="secondary" color="textSecondary">
         {SOURCE_LABELS[wallet.source]} on {formatDate(wallet.createdAt)}
       </Text>
-      <FullAddress address={wallet.address} />
+      <AddressText address={wallet.address} align="center" />
       <Button
         variant="secondary"
         size="small"

@@ -8,12 +8,11 @@ const STOP_TIMEOUT_MS = 30_000;
 /**
  * Starts a long-running process that ends no later than this one.
  *
- * @returns `output`, which emits each `line` of stdout and stderr; `failure`, a promise that rejects with the recent
- *   output if the process exits before `stop` is called; and `stop`.
+ * @returns `output`, which emits each `line` of stdout and stderr; `failure`, which resolves to an error with the
+ *   recent output if the process exits before `stop` is called; and `stop`.
  */
 function startProcess(name, command, args, options) {
-  // A detached process does not receive the terminal's Ctrl-C, so the caller decides the order of shutdown.
-  const child = spawn(command, args, { ...options, detached: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(command, args, { ...options, stdio: ['ignore', 'pipe', 'pipe'] });
   const terminate = () => child.kill('SIGTERM');
   process.once('exit', terminate);
 
@@ -28,12 +27,12 @@ function startProcess(name, command, args, options) {
 
   let isStopping = false;
   const closed = new Promise(resolve => child.once('close', resolve));
-  const failure = new Promise((resolve, reject) => {
-    child.once('error', reject);
+  const failure = new Promise(resolve => {
+    child.once('error', resolve);
     child.once('close', (exitCode, signal) => {
       process.off('exit', terminate);
       if (!isStopping) {
-        reject(new Error(`${name} exited with ${signal ?? `code ${exitCode}`}:\n${recentLines.join('\n')}`));
+        resolve(new Error(`${name} exited with ${signal ?? `code ${exitCode}`}:\n${recentLines.join('\n')}`));
       }
     });
   });
@@ -49,6 +48,11 @@ function startProcess(name, command, args, options) {
   return { output, failure, stop };
 }
 
+/** Returns the result of `promise`, unless `failure` from `startProcess` comes first. Then it throws that error. */
+function raceWithFailure(promise, failure) {
+  return Promise.race([promise, failure.then(error => Promise.reject(error))]);
+}
+
 /** Resolves on the first signal that asks this process to end. Later signals are ignored, so cleanup can finish. */
 function waitForTerminationSignal() {
   return new Promise(resolve => {
@@ -58,4 +62,4 @@ function waitForTerminationSignal() {
   });
 }
 
-module.exports = { startProcess, waitForTerminationSignal };
+module.exports = { raceWithFailure, startProcess, waitForTerminationSignal };

@@ -1,6 +1,6 @@
 const { on } = require('node:events');
 
-const { startProcess } = require('../childProcess');
+const { raceWithFailure, startProcess } = require('../childProcess');
 const { CHAIN_ID } = require('./accounts');
 const { getFoundryExecutable } = require('./foundry');
 
@@ -9,8 +9,8 @@ const BASE_ARGS = [
   `--chain-id=${CHAIN_ID}`,
   '--hardfork=osaka',
   '--enable-tx-gas-limit',
-  // Keeps about as much state as a default node. Without it, anvil writes gigabytes of old states to disk.
-  '--prune-history=64',
+  // Keeps as much state as a default geth. Without it, anvil writes gigabytes of old states to disk.
+  '--prune-history=128',
 ];
 
 async function readListeningUrl(output) {
@@ -23,9 +23,10 @@ async function readListeningUrl(output) {
 }
 
 /** Starts anvil on `port`, or on a free port if `port` is 0, and resolves once it listens. */
-async function startAnvil(port, args) {
-  const anvil = startProcess('anvil', getFoundryExecutable('anvil'), [...BASE_ARGS, `--port=${port}`, ...args]);
-  const url = await Promise.race([readListeningUrl(anvil.output), anvil.failure]);
+async function startAnvil(port, extraArgs, spawnOptions) {
+  const args = [...BASE_ARGS, `--port=${port}`, ...extraArgs];
+  const anvil = startProcess('anvil', getFoundryExecutable('anvil'), args, spawnOptions);
+  const url = await raceWithFailure(readListeningUrl(anvil.output), anvil.failure);
   return { url, failure: anvil.failure, stop: anvil.stop };
 }
 

@@ -1,3 +1,5 @@
+const { gunzipSync } = require('node:zlib');
+
 const { Contract, formatUnits, Interface, JsonRpcProvider, parseUnits, toQuantity } = require('ethers');
 
 const { ACCOUNTS, CHAIN_ID, MARKET_ADDRESS } = require('./accounts');
@@ -111,6 +113,12 @@ function createChainClient(url, { blockIntervalSeconds } = {}) {
           data: feedInterface.encodeFunctionData('setAnswer', [parseUnits(rate.toFixed(FEED_DECIMALS), FEED_DECIMALS)]),
         })),
       );
+    },
+
+    /** Returns the accounts, blocks and transactions as a buffer of the JSON that `--load-state` reads. */
+    async dumpState() {
+      const compressedHex = await provider.send('anvil_dumpState', []);
+      return gunzipSync(Buffer.from(compressedHex.slice(2), 'hex'));
     },
 
     pauseMining() {

@@ -1,9 +1,8 @@
 const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
-const { gunzipSync } = require('node:zlib');
 
-const { getBytes, toBeHex, toQuantity } = require('ethers');
+const { toBeHex, toQuantity } = require('ethers');
 
 const { ROOT_DIRECTORY, STATE_DIRECTORY } = require('../paths');
 const { CHAIN_ID } = require('./accounts');
@@ -38,9 +37,9 @@ function getCachePath(name) {
   return path.join(CACHE_DIRECTORY, `${name}-${hash.digest('hex').slice(0, 12)}.json`);
 }
 
-/** Converts the result of `anvil_dumpState` to a genesis file, which has the same accounts but no block history. */
+/** Converts a state dump to a genesis file, which has the same accounts but no block history. */
 function convertDumpToGenesis(dump) {
-  const { accounts } = JSON.parse(gunzipSync(getBytes(dump)));
+  const { accounts } = JSON.parse(dump);
   const alloc = {};
   for (const [address, { nonce, balance, code, storage }] of Object.entries(accounts)) {
     const slots = Object.entries(storage).map(([slot, value]) => [toBeHex(slot, 32), toBeHex(value, 32)]);
@@ -56,7 +55,7 @@ async function buildGenesis(buildDirectory) {
   try {
     const chain = createChainClient(anvil.url);
     await seedChain(chain, buildDirectory);
-    return convertDumpToGenesis(await chain.provider.send('anvil_dumpState', []));
+    return convertDumpToGenesis(await chain.dumpState());
   } finally {
     await anvil.stop();
   }

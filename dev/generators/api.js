@@ -2,7 +2,8 @@ const { execFileSync } = require('node:child_process');
 
 const { PYTHON_EXECUTABLE, SERVER_DIRECTORY } = require('../paths');
 
-const PRINT_OPENAPI = 'import json; from koban.main import create_app; print(json.dumps(create_app().openapi()))';
+const PRINT_OPENAPI =
+  'import json; from koban.main import create_base_app; print(json.dumps(create_base_app().openapi()))';
 
 /** Returns the server's OpenAPI document and the app's types for it, as file contents by path. */
 async function generateApi() {

@@ -66,3 +66,17 @@ export const selectSparkline = (state, priceId) => selectCache(state).sparklines
 export const selectPricesFetchedAt = state => selectCache(state).fetchedAt;
 export const selectHasPrices = state => selectPricesFetchedAt(state) !== null;
 export const selectPricesError = state => state.prices.error;
+
+/** Selects the price in the token `quotePriceId`, or without one in the display currency. Undefined when unknown. */
+export function selectRate(state, priceId, quotePriceId) {
+  const price = selectPrice(state, priceId)?.price;
+  const quotePrice = quotePriceId ? selectPrice(state, quotePriceId)?.price : 1;
+  return price && quotePrice && price / quotePrice;
+}
+
+/** Selects the 24-hour change of `selectRate` in percent, or null. */
+export function selectRateChange24h(state, priceId, quotePriceId) {
+  const change = selectChange24h(state, priceId);
+  const quoteChange = quotePriceId ? selectChange24h(state, quotePriceId) : 0;
+  return change == null || quoteChange == null ? null : ((100 + change) / (100 + quoteChange) - 1) * 100;
+}

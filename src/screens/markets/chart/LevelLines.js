@@ -1,0 +1,48 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+import { tones } from '../../../theme/tones';
+import { formatPrice } from '../../../utils/format';
+import { HorizontalRule } from './HorizontalRule';
+import { getValue, getY } from './scales';
+import { Tag } from './Tag';
+
+/** Draws the levels inside the pane. Of those beyond each edge, the nearest stays at that edge with an arrow. */
+export function LevelLines({ levels, labelYScale, ...lineProps }) {
+  const ascendingLevels = [...levels].sort((left, right) => left.price - right.price);
+  const isAbove = level => level.price > labelYScale.topValue;
+  const isBelow = level => level.price < getValue(labelYScale, labelYScale.height);
+  const nearestAbove = ascendingLevels.find(isAbove);
+  const nearestBelow = ascendingLevels.filter(isBelow).at(-1);
+
+  return (
+    <>
+      {nearestAbove && <LevelLine level={nearestAbove} icon={ArrowUp} {...lineProps} />}
+      {nearestBelow && <LevelLine level={nearestBelow} icon={ArrowDown} {...lineProps} />}
+      {ascendingLevels
+        .filter(level => !isAbove(level) && !isBelow(level))
+        .map(level => (
+          <LevelLine key={level.id} level={level} {...lineProps} />
+        ))}
+    </>
+  );
+}
+
+function LevelLine({ level: { label, price, tone }, icon, yScale, paneHeight, plotWidth }) {
+  const { color, background } = tones[tone];
+  const y = useDerivedValue(() => getY(yScale.get(), price));
+  return (
+    <HorizontalRule y={y} paneHeight={paneHeight} plotWidth={plotWidth} color={color} dashPattern="5 4" isPinned>
+      <View style={styles.tag}>
+        <Tag color={color} background={background} icon={icon}>
+          {label} {formatPrice(price)}
+        </Tag>
+      </View>
+    </HorizontalRule>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: { marginLeft: 'auto', marginRight: 6 },
+});

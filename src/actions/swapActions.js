@@ -27,8 +27,8 @@ export function estimateEtherReserve(balanceWei, dstToken) {
   };
 }
 
-/** Resolves to a new intent for a swap that is past its deadline: the same input and slippage at today's price. */
-export function requoteSwap({ fromToken, toToken, amountIn, attempts }) {
+/** Takes the intent of a stale swap, and resolves to one with the same input and slippage at the current price. */
+export function requoteSwap({ fromToken, toToken, amountIn, slippageBps }) {
   return async dispatch => {
     const quote = await dispatch(fetchQuote({ srcToken: fromToken, dstToken: toToken, srcAmount: amountIn }));
     // Only the Swap screen has the warning and the typed confirmation.
@@ -38,6 +38,6 @@ export function requoteSwap({ fromToken, toToken, amountIn, attempts }) {
         'This swap has a high price impact. Cancel it, then swap again in Trade.',
       );
     }
-    return createSwapIntent(quote, attempts[0].intent.slippageBps);
+    return createSwapIntent(quote, slippageBps);
   };
 }

@@ -32,7 +32,6 @@ export function PairCards({ pair, onChangePair, srcCard, dstCard }) {
   }
 
   function handleSelect(token) {
-    setPickerSide(null);
     // The picker's rows can still be pressed while it closes.
     if (pickerSide) {
       onChangePair(replacePairToken(pair, pickerSide, token));

@@ -1,0 +1,37 @@
+const { expect } = require('@playwright/test');
+
+const { enterPin } = require('./wallet');
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** `cardLabel` is "You pay" or "You receive". */
+async function selectToken(page, cardLabel, symbol) {
+  await page.getByRole('button', { name: `${cardLabel} token:` }).click();
+  await page.getByRole('dialog').getByLabel('Search').first().fill(symbol);
+  await page.getByRole('button', { name: new RegExp(`^${symbol}, `) }).click();
+  await expect(page.getByRole('heading', { name: 'Select a token' })).toBeHidden();
+}
+
+function enterAmount(page, amountText) {
+  return page.getByRole('textbox', { name: 'You pay' }).fill(amountText);
+}
+
+async function openReview(page, amountText) {
+  await enterAmount(page, amountText);
+  await getButton(page, 'Confirm').click();
+}
+
+/** Presses the review's button `name`, and answers the PIN prompt. */
+async function signStep(page, name) {
+  await getButton(page, name).click();
+  await enterPin(page);
+}
+
+/** Waits on Transaction detail until the transaction has `status`. */
+function expectStatus(page, status) {
+  return expect(page.getByText(status, { exact: true }).filter({ visible: true }).first()).toBeVisible();
+}
+
+module.exports = { enterAmount, expectStatus, getButton, openReview, selectToken, signStep };

@@ -19,6 +19,8 @@ from koban.node.errors import NodeError
 from koban.orders.commands import app as order_commands
 from koban.realtime.reader import MAX_MESSAGE_BYTES
 from koban.redemptions.commands import app as code_commands
+from koban.restores.commands import app as restore_commands
+from koban.restores.service import check_not_restored
 from koban.settings import DatabaseSettings, Settings, WorkerSettings
 from koban.startup import run_startup_checks
 from koban.worker import run_worker
@@ -68,8 +70,15 @@ app = typer.Typer(
 )
 app.add_typer(market_commands)
 app.add_typer(crash_report_commands)
+app.add_typer(restore_commands)
 app.add_typer(code_commands, name="codes")
 app.add_typer(order_commands, name="orders")
+
+
+def prepare_process(settings: Settings) -> None:
+    configure_logging(settings.log_level)
+    asyncio.run(run_startup_checks(settings))
+    asyncio.run(check_not_restored(settings.database_url))
 
 
 @app.command("migrate")
@@ -82,8 +91,7 @@ def migrate_database() -> None:
 def start_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API and the WebSocket."""
     settings = Settings()
-    configure_logging(settings.log_level)
-    asyncio.run(run_startup_checks(settings))
+    prepare_process(settings)
     uvicorn.run(create_app(settings), host=host, port=port, **UVICORN_OPTIONS)
 
 
@@ -91,6 +99,5 @@ def start_api(host: str = "127.0.0.1", port: int = 8000) -> None:
 def start_worker() -> None:
     """Fill orders, pay codes, check alerts and record history. Every worker but one is a standby."""
     settings = WorkerSettings()
-    configure_logging(settings.log_level)
-    asyncio.run(run_startup_checks(settings))
+    prepare_process(settings)
     asyncio.run(run_worker(settings))

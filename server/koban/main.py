@@ -18,7 +18,7 @@ from koban.health.router import router as health_router
 from koban.markets.router import router as markets_router
 from koban.markets.ticker import Ticker
 from koban.markets.tracker import PriceTracker
-from koban.middleware import AccessLogMiddleware, RequestRateMiddleware, TimeoutMiddleware
+from koban.middleware import AccessLogMiddleware, BodyLimitMiddleware, RequestRateMiddleware, TimeoutMiddleware
 from koban.node.client import open_node
 from koban.node.follower import BlockFollower
 from koban.node.transport import ENDPOINT_RETRY_POLICY
@@ -103,7 +103,6 @@ def create_base_app() -> FastAPI:
         exception_handlers=EXCEPTION_HANDLERS,
         responses={"4XX": error_response, "5XX": error_response},
         generate_unique_id_function=lambda route: route.name,
-        max_body_size=MAX_BODY_BYTES,
         # The documentation pages load scripts from a third party, and telemetry records URLs.
         docs_url=None,
         redoc_url=None,
@@ -119,6 +118,7 @@ def create_app(settings: Settings) -> FastAPI:
     app.state.settings = settings
     # The middleware that is added last runs first.
     app.add_middleware(TimeoutMiddleware, timeout_seconds=REQUEST_TIMEOUT_SECONDS)
+    app.add_middleware(BodyLimitMiddleware, max_bytes=MAX_BODY_BYTES)
     app.add_middleware(RequestRateMiddleware, requests_per_minute=settings.requests_per_minute)
     app.add_middleware(AccessLogMiddleware)
     return app

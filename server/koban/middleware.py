@@ -1,9 +1,10 @@
-"""ASGI middleware that applies to every request: the access log, the request rate limit and the timeout."""
+"""ASGI middleware that applies to every request: the access log, and the limits on rate, size and duration."""
 
 import asyncio
 import time
 
 import structlog
+from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from starlette.websockets import WebSocketClose
 
@@ -58,6 +59,27 @@ class RequestRateMiddleware:
             headers = {"Retry-After": str(WINDOW_SECONDS)}
             error = ApiError(429, "rate_limited", "Too many requests. Try again in a minute.", headers)
             await build_error_response(error)(scope, receive, send)
+
+
+class BodyLimitMiddleware:
+    """Stops reading a body at `max_bytes`. FastAPI's `max_body_size` would answer in plain text instead of JSON."""
+
+    def __init__(self, app: ASGIApp, max_bytes: int) -> None:
+        self.app = app
+        self._max_bytes = max_bytes
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        byte_count = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal byte_count
+            message = await receive()
+            byte_count += len(message.get("body", b""))
+            if byte_count > self._max_bytes:
+                raise HTTPException(413)
+            return message
+
+        await self.app(scope, receive_within_limit, send)
 
 
 class TimeoutMiddleware:

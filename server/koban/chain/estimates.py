@@ -12,8 +12,9 @@ async def estimate_transaction(node: NodeClient, request: EstimateRequest) -> in
     """Return the gas that `request` needs, or raise a 422 that says why it would fail."""
     call = (request.sender, request.to, request.data, request.value)
     try:
+        return_data = await simulate_call(node, *call)
         # Some tokens return false instead of reverting, which eth_estimateGas reports as a success.
-        if is_token_call(request.data) and await simulate_call(node, *call) == encode_word(False):
+        if is_token_call(request.data) and return_data == encode_word(False):
             raise RevertError("token returned false")
         return await estimate_gas(node, *call)
     except RevertError as error:

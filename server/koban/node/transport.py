@@ -41,6 +41,26 @@ def is_rate_limited(response: dict[str, Any]) -> bool:
     return error.get("code") == httpx.codes.TOO_MANY_REQUESTS or "rate limit" in error.get("message", "").lower()
 
 
+def is_rpc_response(value: object) -> bool:
+    return isinstance(value, dict) and ("result" in value or isinstance(value.get("error"), dict))
+
+
+def parse_body(http_response: httpx.Response) -> Any:
+    # Some providers send a JSON-RPC error, such as too many logs, with status 400.
+    if http_response.status_code not in (httpx.codes.OK, httpx.codes.BAD_REQUEST):
+        raise NodeUnavailableError(f"node answered with HTTP status {http_response.status_code}")
+    try:
+        body = http_response.json()
+    except ValueError as error:
+        raise NodeUnavailableError("node answered with invalid JSON") from error
+    responses = body if isinstance(body, list) else [body]
+    if not all(map(is_rpc_response, responses)):
+        raise NodeUnavailableError("node answered without a JSON-RPC result or error")
+    if any(map(is_rate_limited, responses)):
+        raise NodeUnavailableError("node rate limited the request")
+    return body
+
+
 def extract_result(response: dict[str, Any]) -> Any:
     if error := response.get("error"):
         raise RpcError(error["code"], error["message"], error.get("data"))
@@ -90,15 +110,7 @@ class RpcTransport:
             response = await self._http_client.post(self._url, json=payload, timeout=self._retry_policy.timeout_seconds)
         except httpx.HTTPError as error:
             raise NodeUnavailableError(f"node request failed with {type(error).__name__}") from error
-        if not response.is_success:
-            raise NodeUnavailableError(f"node answered with HTTP status {response.status_code}")
-        try:
-            body = response.json()
-        except ValueError as error:
-            raise NodeUnavailableError("node answered with invalid JSON") from error
-        if any(map(is_rate_limited, body if isinstance(body, list) else [body])):
-            raise NodeUnavailableError("node rate limited the request")
-        return body
+        return parse_body(response)
 
 
 class TransportProvider(AsyncBaseProvider):

@@ -1,4 +1,4 @@
-"""Rate limits, the worker's last run and transactions sent to a private relay."""
+"""Rate limits, the worker's last run, transactions sent to a private relay and the database's identity."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -27,9 +27,11 @@ def upgrade() -> None:
         sa.Column("nonce", sa.Numeric(78, 0), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
     )
+    op.create_table("database_identities", sa.Column("identity", sa.String, primary_key=True))
 
 
 def downgrade() -> None:
+    op.drop_table("database_identities")
     op.drop_table("relayed_transactions")
     op.drop_table("worker_runs")
     op.drop_table("rate_limit_attempts")

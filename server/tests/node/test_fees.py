@@ -1,0 +1,39 @@
+from koban.node.fees import fetch_fees
+
+
+def create_fee_history(rewards):
+    history = {"oldestBlock": "0x64", "baseFeePerGas": ["0x1", "0x2", "0x3", "0x64"], "gasUsedRatio": [0.5] * 3}
+    if rewards is None:
+        return history
+    return history | {"reward": [[hex(tip) for tip in block_rewards] for block_rewards in rewards]}
+
+
+def list_tips(fees):
+    return [fee_caps.max_priority_fee_per_gas for fee_caps in (fees.slow, fees.normal, fees.fast)]
+
+
+async def test_tips_are_the_medians_of_recent_blocks(proxied_node, node_proxy):
+    node_proxy.stub_method("eth_feeHistory", create_fee_history([[1, 10, 20], [2, 11, 9_000], [3, 12, 22]]))
+
+    assert list_tips(await fetch_fees(proxied_node)) == [2, 11, 22]
+
+
+async def test_tips_ignore_empty_blocks(proxied_node, node_proxy):
+    node_proxy.stub_method("eth_feeHistory", create_fee_history([[0, 0, 0], [0, 0, 0], [3, 12, 22]]))
+
+    assert list_tips(await fetch_fees(proxied_node)) == [3, 12, 22]
+
+
+async def test_tips_come_from_the_node_when_the_history_has_no_rewards(proxied_node, node_proxy):
+    node_proxy.stub_method("eth_feeHistory", create_fee_history(None))
+    node_proxy.stub_method("eth_maxPriorityFeePerGas", "0x7")
+
+    assert list_tips(await fetch_fees(proxied_node)) == [7, 7, 7]
+
+
+async def test_fee_cap_is_twice_the_next_base_fee_plus_the_tip(proxied_node, node_proxy):
+    node_proxy.stub_method("eth_feeHistory", create_fee_history([[1, 10, 20]] * 3))
+
+    fees = await fetch_fees(proxied_node)
+
+    assert (fees.block_number, fees.base_fee_per_gas, fees.normal.max_fee_per_gas) == (102, 100, 210)

@@ -16,13 +16,13 @@ export function prepareSpeedUp(id) {
     const transaction = selectTransaction(getState(), id);
     const { intent } = getCurrentAttempt(transaction);
     if (isPastDeadline(intent, Date.now() + DEADLINE_MARGIN_MS)) {
-      return dispatch(prepareRequote(transaction, intent));
+      return dispatch(prepareRequote(transaction));
     }
     try {
       return await dispatch(prepareReplacement(transaction, intent));
     } catch (error) {
       if (intent.kind === 'swap' && STALE_QUOTE_CODES.includes(error.code)) {
-        return dispatch(prepareRequote(transaction, intent));
+        return dispatch(prepareRequote(transaction));
       }
       throw error;
     }
@@ -42,10 +42,10 @@ export function prepareCancellation(id) {
   };
 }
 
-function prepareRequote(transaction, staleIntent) {
+function prepareRequote(transaction) {
   return async dispatch => {
     const requotedAt = Date.now();
-    const intent = await dispatch(requoteSwap({ ...staleIntent, walletId: transaction.walletId }));
+    const intent = await dispatch(requoteSwap(getCurrentAttempt(transaction).intent));
     return { ...(await dispatch(prepareReplacement(transaction, intent))), requotedAt };
   };
 }

@@ -1,6 +1,6 @@
 import { MaxUint256 } from 'ethers';
 import { ETHER, getToken } from '../ethereum/catalog';
-import { formatExactAmount, formatTokenAmount, MISSING_VALUE } from './format';
+import { convertToFloat, formatExactAmount, formatPrice, formatTokenAmount, MISSING_VALUE } from './format';
 
 const FEE_DIGIT_COUNT = 3;
 
@@ -31,6 +31,13 @@ export function formatAmountWithSymbol(amount, tokenAddress) {
 export function formatExactAmountWithSymbol(amount, tokenAddress) {
   const { decimals, symbol } = getToken(tokenAddress);
   return `${formatExactAmount(amount, decimals)} ${symbol}`;
+}
+
+/** For example "1 ETH = 2,944.01 USDC". */
+export function formatExchangeRate({ fromToken, toToken, amountIn, amountOut }) {
+  const [source, destination] = [getToken(fromToken), getToken(toToken)];
+  const rate = convertToFloat(amountOut, destination.decimals) / convertToFloat(amountIn, source.decimals);
+  return `1 ${source.symbol} = ${formatPrice(rate)} ${destination.symbol}`;
 }
 
 /** Formats a fee in ether, rounded up to three significant digits. */

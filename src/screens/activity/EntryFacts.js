@@ -4,13 +4,12 @@ import { AddressText } from '../../components/AddressText';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { NetworkFeeRow } from '../../components/NetworkFeeRow';
-import { getToken } from '../../ethereum/catalog';
 import { isUnsettled } from '../../ethereum/transactionRecord';
 import { useCopy } from '../../hooks/useCopy';
 import { selectWalletById } from '../../slices/walletsSlice';
 import { formatDate, formatTime } from '../../utils/dates';
-import { convertToFloat, formatExactAmount, formatPrice, shortenHex } from '../../utils/format';
-import { formatExactAmountWithSymbol } from '../../utils/transactionText';
+import { formatExactAmount, shortenHex } from '../../utils/format';
+import { formatExactAmountWithSymbol, formatExchangeRate } from '../../utils/transactionText';
 import { isExchange } from './activityList';
 
 export function EntryFacts({ entry }) {
@@ -37,7 +36,9 @@ export function EntryFacts({ entry }) {
       {isConfirmed && entry.amountOut !== null && (
         <DetailRow label="You received" value={formatExactAmountWithSymbol(entry.amountOut, entry.toToken)} />
       )}
-      {isConfirmed && (kind === 'swap' || kind === 'fill') && <DetailRow label="Rate" value={formatRate(entry)} />}
+      {isConfirmed && (kind === 'swap' || kind === 'fill') && (
+        <DetailRow label="Rate" value={formatExchangeRate(entry)} />
+      )}
       {feeWei !== null && blockNumber !== null && <NetworkFeeRow feeWei={feeWei} />}
       {feeWei !== null && isUnsettled(entry) && <NetworkFeeRow label="Estimated fee" feeWei={feeWei} />}
       <DetailRow label="Date" value={`${formatDate(timestamp)}, ${formatTime(timestamp)}`} />
@@ -48,10 +49,4 @@ export function EntryFacts({ entry }) {
       )}
     </Card>
   );
-}
-
-function formatRate({ fromToken, toToken, amountIn, amountOut }) {
-  const [source, destination] = [getToken(fromToken), getToken(toToken)];
-  const rate = convertToFloat(amountOut, destination.decimals) / convertToFloat(amountIn, source.decimals);
-  return `1 ${source.symbol} = ${formatPrice(rate)} ${destination.symbol}`;
 }

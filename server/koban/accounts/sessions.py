@@ -38,7 +38,7 @@ class UnauthorizedError(ApiError):
 
 def encode_token(settings: Settings, user_session: UserSession, audience: TokenAudience) -> str:
     claims = {"sub": str(user_session.id), "aud": audience}
-    return jwt.encode(claims, settings.session_secret.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, _load_key(settings), JWT_ALGORITHM)
 
 
 async def find_session(
@@ -46,7 +46,7 @@ async def find_session(
 ) -> UserSession | None:
     """Return the session that `token` names, or None if the token is invalid, revoked or expired."""
     try:
-        claims = jwt.decode(token, settings.session_secret.get_secret_value(), [JWT_ALGORITHM], audience=audience)
+        claims = jwt.decode(token, _load_key(settings), [JWT_ALGORITHM], audience=audience)
     except jwt.InvalidTokenError:
         return None
     user_session = await session.get(UserSession, UUID(claims["sub"]))
@@ -67,3 +67,7 @@ async def authenticate_session(session: AsyncSession, settings: Settings, token:
 async def revoke_session(session: AsyncSession, user_session: UserSession) -> None:
     await session.exec(delete(UserSession).filter_by(id=user_session.id))
     await publish_event(session, user_session.user_id, SessionRevokedEvent(session_id=user_session.id))
+
+
+def _load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.session_secret.get_secret_value(), JWT_ALGORITHM)

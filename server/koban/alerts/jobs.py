@@ -3,7 +3,7 @@ from decimal import Decimal
 
 from sqlalchemy import ARRAY, Numeric, String, func, literal, true
 from sqlalchemy.orm import aliased
-from sqlmodel import col, select
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from koban.alerts.models import AlertDirection, AlertStatus, PriceAlert
@@ -71,11 +71,14 @@ async def _lock_crossed_alerts(
 
 
 async def _trigger_alerts(session: AsyncSession, alerts: Sequence[PriceAlert], prices: Prices) -> None:
-    now = get_utc_now()
-    for alert in alerts:
-        alert.status = AlertStatus.TRIGGERED
-        alert.triggered_at = now
-    await publish_events(session, [(alert.user_id, AlertEvent(id=alert.id, status=alert.status)) for alert in alerts])
+    await session.exec(
+        update(PriceAlert)
+        .where(col(PriceAlert.id).in_([alert.id for alert in alerts]))
+        .values(status=AlertStatus.TRIGGERED, triggered_at=get_utc_now())
+    )
+    await publish_events(
+        session, [(alert.user_id, AlertEvent(id=alert.id, status=AlertStatus.TRIGGERED)) for alert in alerts]
+    )
     await queue_notifications(
         session, [build_notification(alert, prices[alert.price_id, alert.currency]) for alert in alerts]
     )

@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, PlainSerializer
+from pydantic import AfterValidator, Field, PlainSerializer
 
 from koban.alerts.models import AlertDirection, AlertStatus
 from koban.schemas import ApiModel, Currency
@@ -11,6 +11,7 @@ from koban.schemas import ApiModel, Currency
 TargetPrice = Annotated[
     Decimal,
     Field(gt=0, max_digits=30, decimal_places=18),
+    AfterValidator(lambda target: target.normalize()),
     PlainSerializer(lambda target: f"{target:f}", return_type=str, when_used="json"),
 ]
 

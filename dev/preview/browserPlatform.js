@@ -22,15 +22,10 @@ function createStorage(prefix) {
 export function createBrowserPlatform() {
   const appState = createValueEmitter('active');
   const connectivity = createEmitter();
-  const camera = createCamera();
 
   document.addEventListener('visibilitychange', () => appState.emit(document.hidden ? 'background' : 'active'));
   window.addEventListener('online', () => connectivity.emit(true));
   window.addEventListener('offline', () => connectivity.emit(false));
-  // The dev console, which embeds this page, shows its sample QR code to the camera with this message.
-  window.addEventListener('message', ({ source, data }) => {
-    if (source === window.parent && data?.type === 'scan') camera.emit(data.text);
-  });
 
   return {
     storage: createStorage('storage:'),
@@ -43,7 +38,7 @@ export function createBrowserPlatform() {
       getInitialUrl: async () => new URLSearchParams(location.search).get('link'),
       async openSettings() {},
     },
-    camera,
+    camera: createCamera(),
     clipboard: { getText: () => navigator.clipboard.readText(), setText: text => navigator.clipboard.writeText(text) },
     notifications: createNotifications(),
     filePicker: { pickTextFile },

@@ -3,6 +3,7 @@ import { name as appName } from '../../app.json';
 import { App } from '../../src/App';
 import { createServices } from '../../src/createServices';
 import { createBrowserPlatform } from './browserPlatform';
+import { connectConsole } from './connectConsole';
 
 // Metro needs a moment to notice the change that the preview server has just reported.
 const RELOAD_DELAY_MS = 300;
@@ -22,6 +23,7 @@ async function startApp() {
   });
   // End-to-end tests operate the stand-ins through this reference.
   window.koban = services;
+  connectConsole(services);
 
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, { rootTag: document.getElementById('root'), initialProps: { services } });

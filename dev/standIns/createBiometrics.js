@@ -5,7 +5,7 @@ const TYPE_KEY = 'biometryType';
 export function createBiometrics(storage) {
   const biometrics = {
     isCancelling: false,
-    setType: type => storage.setItem(TYPE_KEY, type),
+    setType: type => (type ? storage.setItem(TYPE_KEY, type) : storage.removeItem(TYPE_KEY)),
     changeEnrollment: () => storage.removeItem(SECRET_KEY),
 
     getType: () => storage.getItem(TYPE_KEY),

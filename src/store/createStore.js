@@ -1,10 +1,18 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { registerAccountListeners } from '../actions/accountListeners';
 import { registerChainListeners } from '../actions/chainListeners';
 import { registerConnectionListeners } from '../actions/connectionListeners';
+import { registerOrderListeners } from '../actions/orderListeners';
 import { registerPricesListeners } from '../actions/pricesListeners';
 import { rootReducer } from './rootReducer';
 
-const LISTENER_REGISTRATIONS = [registerChainListeners, registerConnectionListeners, registerPricesListeners];
+const LISTENER_REGISTRATIONS = [
+  registerAccountListeners,
+  registerChainListeners,
+  registerConnectionListeners,
+  registerOrderListeners,
+  registerPricesListeners,
+];
 
 /** Thunks and listeners receive `services` as their extra argument. */
 export function createStore(services) {

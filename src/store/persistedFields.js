@@ -10,6 +10,10 @@ export const PERSISTED_FIELDS = {
   contacts: ['items'],
   watchlist: ['tokenAddresses', 'syncedTokenAddresses'],
   chart: ['range', 'intervalByRange', 'type', 'indicatorIds'],
+  account: ['profile', 'email', 'lastAccountId'],
+  alerts: ['items', 'isLoaded'],
+  redemptions: ['items'],
+  orders: ['items', 'isLoaded'],
   balances: ['byWalletId'],
   prices: ['currency', 'quotes', 'sparklines', 'fetchedAt'],
 };

@@ -69,26 +69,28 @@ export function createPersistence({ store, storage }) {
     storedFields[sliceName] = fields;
   }
 
-  async function writeSlices(sliceNames, previousSave) {
-    await Promise.allSettled([previousSave]);
-    await restoreState();
-    for (const sliceName of sliceNames) await writeSlice(sliceName);
-  }
-
-  /** Writes the changed slices after any save in progress, and rejects if a write fails. */
-  function saveState(sliceNames = SLICE_NAMES) {
-    lastSave = writeSlices(sliceNames, lastSave);
-    return lastSave;
-  }
-
   function isSaveDue(sliceName) {
     const elapsedMs = Math.abs(Date.now() - (savedAt[sliceName] ?? 0));
     return elapsedMs >= (SAVE_INTERVALS_MS[sliceName] ?? 0);
   }
 
+  async function writeSlices(previousSave, isThrottled) {
+    await Promise.allSettled([previousSave]);
+    await restoreState();
+    for (const sliceName of SLICE_NAMES) {
+      if (!isThrottled || isSaveDue(sliceName)) await writeSlice(sliceName);
+    }
+  }
+
+  /** Writes the changed slices after any save in progress, and rejects if a write fails. */
+  function saveState({ isThrottled = false } = {}) {
+    lastSave = writeSlices(lastSave, isThrottled);
+    return lastSave;
+  }
+
   /** Saves after every store update until the returned function is called. A failed write is retried on the next one. */
   function startAutoSave(onError) {
-    return store.subscribe(() => saveState(SLICE_NAMES.filter(isSaveDue)).catch(onError));
+    return store.subscribe(() => saveState({ isThrottled: true }).catch(onError));
   }
 
   return { restore: restoreState, save: saveState, startAutoSave };

@@ -27,6 +27,8 @@ export const lightColors = {
   warningSurface: '#FFF9E6',
   chartUp: '#38B781',
   chartDown: '#ED4E4E',
+  chartBlue: '#2563C9',
+  chartViolet: '#7A4BC9',
   inactive: '#C4C9D1',
   backdrop: 'rgba(0, 0, 0, 0.4)',
 };
@@ -52,6 +54,8 @@ export const darkColors = {
   warningSurface: '#322B1C',
   chartUp: '#38B781',
   chartDown: '#ED4E4E',
+  chartBlue: '#6FA8FF',
+  chartViolet: '#B596F5',
   inactive: '#454D5C',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };

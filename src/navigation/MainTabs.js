@@ -6,6 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import House from 'lucide-react-native/icons/house';
 import { useNotificationNavigation } from '../hooks/useNotificationNavigation';
 import { usePaymentLinks } from '../hooks/usePaymentLinks';
+import { useTransactionToasts } from '../hooks/useTransactionToasts';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MarketsScreen } from '../screens/markets/MarketsScreen';
@@ -24,6 +25,7 @@ function renderTabBar(props) {
 
 export function MainTabs() {
   usePaymentLinks();
+  useTransactionToasts();
   useNotificationNavigation();
 
   return (

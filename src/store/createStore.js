@@ -2,7 +2,6 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { registerAccountListeners } from '../actions/accountListeners';
 import { registerChainListeners } from '../actions/chainListeners';
 import { registerConnectionListeners } from '../actions/connectionListeners';
-import { registerOrderListeners } from '../actions/orderListeners';
 import { registerPricesListeners } from '../actions/pricesListeners';
 import { rootReducer } from './rootReducer';
 
@@ -10,7 +9,6 @@ const LISTENER_REGISTRATIONS = [
   registerAccountListeners,
   registerChainListeners,
   registerConnectionListeners,
-  registerOrderListeners,
   registerPricesListeners,
 ];
 

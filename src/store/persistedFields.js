@@ -8,7 +8,7 @@ export const PERSISTED_FIELDS = {
   transactions: ['items'],
   transfers: ['itemsByWalletId', 'subscriptionByWalletId', 'pendingDeletions'],
   contacts: ['items'],
-  watchlist: ['tokenAddresses', 'syncedTokenAddresses'],
+  watchlist: ['tokenAddresses', 'syncedTokenAddresses', 'pendingUpdate'],
   chart: ['range', 'intervalByRange', 'type', 'indicatorIds'],
   account: ['profile', 'email', 'lastAccountId'],
   alerts: ['items', 'isLoaded'],

@@ -11,3 +11,8 @@ export class AppError extends Error {
 export function getErrorMessage(error) {
   return error instanceof AppError ? error.message : 'Something went wrong. Please try again.';
 }
+
+/** Rethrows `error` unless it is an `AppError`, so that a catch block hides no defect. */
+export function rethrowUnexpectedError(error) {
+  if (!(error instanceof AppError)) throw error;
+}

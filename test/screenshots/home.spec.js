@@ -43,11 +43,9 @@ test('Home while loading, failed and empty', async ({ app, page, capture, captur
 });
 
 test('Home with extreme content', async ({ app, page, captureVariants }) => {
-  const { address } = await app.openWithWallet({ balances: { USDC: '123456789', ELON: '987654321012' } });
-  await dispatchAction(page, 'wallets/walletUpdated', {
-    id: address.toLowerCase(),
-    name: 'Long-term savings for the home',
-  });
+  await app.openWithWallet({ balances: { USDC: '123456789', ELON: '987654321012' } });
+  const [wallet] = await page.evaluate(() => window.koban.store.getState().wallets.items);
+  await dispatchAction(page, 'wallets/walletUpdated', { ...wallet, name: 'Long-term savings for the home' });
   await expect(page.getByText('$123,456,789.00')).toBeVisible();
   await captureVariants('extreme');
 });

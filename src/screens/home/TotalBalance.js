@@ -10,13 +10,12 @@ import { useNow } from '../../hooks/useNow';
 import { selectBalancesError, selectBalancesUpdatedAt } from '../../slices/balancesSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import { selectPortfolio } from '../../slices/portfolioSelectors';
-import { selectPricesFetchedAt } from '../../slices/pricesSlice';
+import { STALE_PRICE_AGE_MS, selectPricesFetchedAt } from '../../slices/pricesSlice';
 import { balanceVisibilityToggled, selectAreBalancesHidden, selectCurrency } from '../../slices/settingsSlice';
 import { formatRelativeTime } from '../../utils/dates';
 import { HIDDEN_VALUE, formatFiat, formatPercent, formatSignedFiat, getChangeColor } from '../../utils/format';
 
 const CLOCK_INTERVAL_MS = 15_000;
-const STALE_PRICE_AGE_MS = 90_000;
 const MAX_LARGE_TOTAL_LENGTH = 13;
 
 export function TotalBalance() {

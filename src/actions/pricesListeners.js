@@ -1,33 +1,26 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { matchEvent, syncRequested } from '../slices/connectionSlice';
-import { pricesReceived, sparklinesReceived } from '../slices/pricesSlice';
-import { currencyChanged } from '../slices/settingsSlice';
+import { pricesReceived } from '../slices/pricesSlice';
+import { currencyChanged, selectCurrency } from '../slices/settingsSlice';
 import { refreshPrices, refreshSparklines } from './pricesActions';
 
-const SPARKLINE_TTL_MS = 10 * 60_000;
+const SPARKLINE_TTL_MS = 5 * 60_000;
 
 export function registerPricesListeners(startListening) {
-  let sparklinesExpireAt = 0;
+  let sparklinesRequest = { currency: null, expiresAt: 0 };
 
   startListening({
     matcher: isAnyOf(syncRequested, currencyChanged),
-    effect: (action, { dispatch }) => {
-      if (currencyChanged.match(action)) sparklinesExpireAt = 0;
-      return dispatch(refreshPrices());
-    },
+    effect: (_action, { dispatch }) => dispatch(refreshPrices()),
   });
 
   startListening({
     matcher: isAnyOf(pricesReceived, matchEvent('price')),
-    effect: async (_action, { dispatch }) => {
-      if (Date.now() >= sparklinesExpireAt) await dispatch(refreshSparklines());
-    },
-  });
-
-  startListening({
-    actionCreator: sparklinesReceived,
-    effect: () => {
-      sparklinesExpireAt = Date.now() + SPARKLINE_TTL_MS;
+    effect: async (_action, { dispatch, getState }) => {
+      const currency = selectCurrency(getState());
+      if (currency === sparklinesRequest.currency && Date.now() < sparklinesRequest.expiresAt) return;
+      sparklinesRequest = { currency, expiresAt: Date.now() + SPARKLINE_TTL_MS };
+      await dispatch(refreshSparklines());
     },
   });
 }

@@ -3,6 +3,9 @@ import { shallowEqual } from 'react-redux';
 import { eventsReceived } from './connectionSlice';
 import { currencyChanged, selectCurrency } from './settingsSlice';
 
+/** Prices arrive with every block, so older ones mean that the stream has stalled. */
+export const STALE_PRICE_AGE_MS = 90_000;
+
 const initialState = { currency: 'USD', quotes: {}, sparklines: {}, fetchedAt: null, error: null };
 
 function applyPrices(state, prices, fetchedAt) {

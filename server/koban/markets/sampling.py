@@ -8,7 +8,7 @@ from koban.markets.models import BlockSample
 from koban.node.types import Block
 from koban.pools.events import PoolEvent, V2Swap, V3Swap
 from koban.pools.pool import Pool
-from koban.pools.v3_pool import DEPTH_SQRT_PRICE_RATIO
+from koban.pools.v3_pool import NEARBY_SHARE_OF_DEPTH
 from koban.pools.valuation import value_tokens
 from koban.schemas import Currency
 
@@ -42,7 +42,7 @@ def calculate_liquidity(pools: Iterable[Pool], price_id: str, prices: Mapping[st
             depth += sum(
                 _value_amounts(pool, pool.get_depth(pool.token0), pool.get_depth(pool.token1), prices).values()
             )
-    return depth * (1 - 1 / DEPTH_SQRT_PRICE_RATIO)
+    return depth * NEARBY_SHARE_OF_DEPTH
 
 
 def _calculate_prices(pools: Iterable[Pool], usdc_price: float) -> dict[str, float]:

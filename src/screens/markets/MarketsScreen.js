@@ -12,6 +12,7 @@ import { selectWatchlist } from '../../slices/watchlistSlice';
 import { spacing } from '../../theme/metrics';
 import { MarketList } from './list/MarketList';
 import { StalePricesNotice } from './StalePricesNotice';
+import { useIsNarrow } from './useIsNarrow';
 import { Watchlist } from './watchlist/Watchlist';
 
 const TABS = [
@@ -21,7 +22,10 @@ const TABS = [
   { value: 'losers', label: 'Losers' },
 ];
 
+const NARROW_TABS = TABS.map(tab => (tab.value === 'all' ? { ...tab, label: 'All' } : tab));
+
 export function MarketsScreen({ navigation, route }) {
+  const isNarrow = useIsNarrow();
   const hasWatchlist = useSelector(state => selectWatchlist(state).length > 0);
   const [initialTab] = useState(hasWatchlist ? 'watchlist' : 'all');
   const [query, setQuery] = useState('');
@@ -42,7 +46,7 @@ export function MarketsScreen({ navigation, route }) {
       <View style={styles.controls}>
         <StalePricesNotice style={styles.notice} />
         <SearchField value={query} onChangeText={setQuery} />
-        <UnderlineTabs options={TABS} value={tab} onChange={selectTab} />
+        <UnderlineTabs options={isNarrow ? NARROW_TABS : TABS} value={tab} onChange={selectTab} />
       </View>
       {tab === 'watchlist' ? <Watchlist /> : <MarketList key={tab} category={tab} query={query} />}
     </Screen>

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { Notice } from '../../components/Notice';
 import { useNow } from '../../hooks/useNow';
 import { selectIsOffline } from '../../slices/connectionSlice';
-import { selectPricesError, selectPricesFetchedAt } from '../../slices/pricesSlice';
+import { STALE_PRICE_AGE_MS, selectPricesError, selectPricesFetchedAt } from '../../slices/pricesSlice';
 import { formatRelativeTime } from '../../utils/dates';
 
 const CLOCK_INTERVAL_MS = 30_000;
@@ -14,7 +14,8 @@ export function StalePricesNotice({ style }) {
   const isOffline = useSelector(selectIsOffline);
   const error = useSelector(selectPricesError);
   const fetchedAt = useSelector(selectPricesFetchedAt);
-  if (fetchedAt === null || !(isOffline || error)) return null;
+  const isStale = isOffline || error !== null || now - fetchedAt > STALE_PRICE_AGE_MS;
+  if (fetchedAt === null || !isStale) return null;
 
   return (
     <Notice icon={isOffline ? WifiOff : undefined} title={isOffline ? 'Offline.' : 'Prices are delayed.'} style={style}>

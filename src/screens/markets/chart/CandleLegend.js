@@ -13,7 +13,7 @@ export function describeSlot({ timeline, slots }, index) {
   return `${formatSlotTime(timeline, index)}: ${prices?.join(', ') ?? 'no price'}`;
 }
 
-/** The values of the candle in the slot at `index`. Its size is constant, so the chart stays still while scrubbing. */
+/** The values of the candle in the slot at `index`. */
 export function CandleLegend({ model, index }) {
   const currency = useSelector(selectCurrency);
   const { open, high, low, close, volume } = model.slots[index] ?? {};
@@ -21,15 +21,15 @@ export function CandleLegend({ model, index }) {
 
   return (
     <View style={styles.legend}>
-      <View style={styles.priceColumn}>
+      <View style={styles.column}>
         <Figure label="O" value={formatPrice(open)} />
         <Figure label="C" value={formatPrice(close)} />
       </View>
-      <View style={styles.priceColumn}>
+      <View style={styles.column}>
         <Figure label="H" value={formatPrice(high)} />
         <Figure label="L" value={formatPrice(low)} />
       </View>
-      <View style={styles.lastColumn}>
+      <View style={styles.column}>
         <Figure label="Chg" value={formatSignedPercent(change)} color={getChangeColor(change)} />
         <Figure label="Vol" value={formatCompactFiat(volume, currency)} />
       </View>
@@ -43,15 +43,7 @@ function Figure({ label, value, color = 'text' }) {
       <Text variant="tabLabel" color="textSecondary" style={styles.label}>
         {label}
       </Text>
-      <Text
-        variant="tabLabel"
-        weight="medium"
-        color={color}
-        isTabular
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.value}
-      >
+      <Text variant="tabLabel" weight="medium" color={color} isTabular>
         {value}
       </Text>
     </View>
@@ -59,10 +51,8 @@ function Figure({ label, value, color = 'text' }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg },
-  priceColumn: { flexShrink: 1, minWidth: 72 },
-  lastColumn: { minWidth: 72 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingLeft: spacing.lg },
+  column: { minWidth: 74 },
   figure: { flexDirection: 'row', gap: spacing.xs, paddingTop: 1 },
   label: { minWidth: 9 },
-  value: { flexShrink: 1 },
 });

@@ -46,13 +46,7 @@ export const Chart = memo(function Chart({ token, quoteToken }) {
 function ChartPlaceholder({ isEmpty, error, onRetry }) {
   const { width } = useWindowDimensions();
   if (isEmpty) {
-    return (
-      <StateView
-        art={<ChartArt />}
-        title="No price history"
-        message="There is no price for this period. Try a longer range."
-      />
-    );
+    return <StateView art={<ChartArt />} title="No price history" message="No prices were recorded in this period." />;
   }
   if (error) return <ErrorState title="The chart didn’t load" error={error} onRetry={onRetry} />;
   return (

@@ -1,7 +1,8 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
+import { spacing } from '../../../theme/metrics';
 import { tones } from '../../../theme/tones';
 import { formatPrice } from '../../../utils/format';
 import { HorizontalRule } from './HorizontalRule';
@@ -34,15 +35,13 @@ function LevelLine({ level: { label, price, tone }, icon, yScale, paneHeight, pl
   const y = useDerivedValue(() => getY(yScale.get(), price));
   return (
     <HorizontalRule y={y} paneHeight={paneHeight} plotWidth={plotWidth} color={color} dashPattern="5 4" isPinned>
-      <View style={styles.tag}>
-        <Tag color={color} background={background} icon={icon}>
-          {label} {formatPrice(price)}
-        </Tag>
-      </View>
+      <Tag color={color} background={background} icon={icon} style={styles.tag}>
+        {label} {formatPrice(price)}
+      </Tag>
     </HorizontalRule>
   );
 }
 
 const styles = StyleSheet.create({
-  tag: { marginLeft: 'auto', marginRight: 6 },
+  tag: { marginLeft: 'auto', marginRight: spacing.sm },
 });

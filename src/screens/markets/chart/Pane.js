@@ -5,10 +5,11 @@ import Svg from 'react-native-svg';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { formatPrice } from '../../../utils/format';
 import { listValueTicks } from './axisLabels';
+import { RULE_HEIGHT } from './HorizontalRule';
 import { LayerPath } from './LayerPath';
 import { LevelLines } from './LevelLines';
 import { PaneLegend } from './PaneLegend';
-import { createYScale } from './scales';
+import { createYScale, getY } from './scales';
 import { ValueCrosshair } from './ValueCrosshair';
 import { ValueLine } from './ValueLine';
 
@@ -22,11 +23,21 @@ export function Pane({ pane, plot, levels }) {
   const isIndicator = pane.id !== 'price' && pane.id !== 'volume';
   const lineProps = { yScale, paneHeight: pane.height, plotWidth: width };
 
+  function isUnderLastPrice(value) {
+    return pane.id === 'price' && Math.abs(getY(labelYScale, value) - getY(labelYScale, plot.lastPrice)) < RULE_HEIGHT;
+  }
+
   return (
     <View style={[styles.pane, { height: pane.height }]}>
       {isIndicator && <View style={styles.divider} />}
       {listValueTicks(pane, labelYScale).map(({ value, label }) => (
-        <ValueLine key={label} variant="tick" value={value} label={label} {...lineProps} />
+        <ValueLine
+          key={label}
+          variant="tick"
+          value={value}
+          label={isUnderLastPrice(value) ? '' : label}
+          {...lineProps}
+        />
       ))}
       <Svg width={width} height={pane.height} style={styles.layers}>
         {pane.layers.map((layer, index) => (

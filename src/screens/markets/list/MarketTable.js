@@ -13,7 +13,7 @@ import { SortHeader } from './SortHeader';
 import { useMarketTokens } from './useMarketTokens';
 
 const EMPTY_STATES = {
-  all: { art: <SearchArt />, title: 'No tokens found', message: 'Check the spelling, or paste the token’s address.' },
+  all: { art: <SearchArt />, title: 'No tokens found', message: 'Check the spelling, or paste its address.' },
   gainers: { art: <ChartArt />, title: 'No gainers', message: 'No token shows a gain over the last 24 hours.' },
   losers: { art: <ChartArt />, title: 'No losers', message: 'No token shows a loss over the last 24 hours.' },
 };

@@ -2,8 +2,13 @@ const { spawn } = require('node:child_process');
 const { EventEmitter } = require('node:events');
 const readline = require('node:readline');
 
-const RECENT_LINE_COUNT = 40;
+const RECENT_LINE_COUNT = 10;
 const STOP_TIMEOUT_MS = 30_000;
+/**
+ * Runs its arguments as a command, beside a subshell that terminates the command when stdin closes. The kernel closes
+ * that pipe however this process ends, SIGKILL included.
+ */
+const WATCHDOG_SCRIPT = 'exec 3<&0; (read -r _ <&3; kill $$) >/dev/null 2>&1 & exec "$@"';
 
 /**
  * Starts a long-running process that ends no later than this one.
@@ -12,9 +17,7 @@ const STOP_TIMEOUT_MS = 30_000;
  *   recent output if the process exits before `stop` is called; and `stop`.
  */
 function startProcess(name, command, args, options) {
-  const child = spawn(command, args, { ...options, stdio: ['ignore', 'pipe', 'pipe'] });
-  const terminate = () => child.kill('SIGTERM');
-  process.once('exit', terminate);
+  const child = spawn('sh', ['-c', WATCHDOG_SCRIPT, name, command, ...args], options);
 
   const output = new EventEmitter();
   let recentLines = [];
@@ -30,7 +33,6 @@ function startProcess(name, command, args, options) {
   const failure = new Promise(resolve => {
     child.once('error', resolve);
     child.once('close', (exitCode, signal) => {
-      process.off('exit', terminate);
       if (!isStopping) {
         resolve(new Error(`${name} exited with ${signal ?? `code ${exitCode}`}:\n${recentLines.join('\n')}`));
       }
@@ -39,7 +41,7 @@ function startProcess(name, command, args, options) {
 
   async function stop() {
     isStopping = true;
-    terminate();
+    child.kill('SIGTERM');
     const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
     await closed;
     clearTimeout(killTimer);

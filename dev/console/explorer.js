@@ -51,10 +51,6 @@ async function describeReceipt(receipt) {
   };
 }
 
-function summarizeTransaction({ hash, blockNumber, from, to }) {
-  return { hash, blockNumber, from: describeAddress(from), to: describeAddress(to) };
-}
-
 function isSimulated({ from, to }) {
   return from === ACCOUNTS.marketMaker.address || Object.values(FEEDS).includes(to);
 }
@@ -64,30 +60,37 @@ function createExplorer(provider) {
   let recentTransactions = [];
   let nextBlockNumber = 0;
 
-  /** Returns the latest mined transactions other than the simulator's, newest first. */
-  async function listTransactions() {
-    const latestBlockNumber = await provider.getBlockNumber();
-    nextBlockNumber = Math.max(nextBlockNumber, latestBlockNumber - MAX_SCANNED_BLOCK_COUNT);
-    while (nextBlockNumber <= latestBlockNumber) {
-      const block = await provider.getBlock(nextBlockNumber++, true);
-      const transactions = block.prefetchedTransactions.filter(transaction => !isSimulated(transaction));
-      const summaries = transactions.map(summarizeTransaction).reverse();
-      recentTransactions = [...summaries, ...recentTransactions].slice(0, LISTED_TRANSACTION_COUNT);
-    }
-    return recentTransactions;
-  }
-
   /** Returns null for an unknown `hash`. `receipt` is null while the transaction is pending. */
   async function getTransaction(hash) {
     const transaction = await provider.getTransaction(hash);
     if (!transaction) return null;
     const receipt = await provider.getTransactionReceipt(hash);
     return {
-      ...summarizeTransaction(transaction),
+      hash,
+      from: describeAddress(transaction.from),
+      to: describeAddress(transaction.to),
       nonce: transaction.nonce,
       valueEther: formatEther(transaction.value),
       receipt: receipt && (await describeReceipt(receipt)),
     };
+  }
+
+  async function scanBlock(blockNumber) {
+    const { prefetchedTransactions } = await provider.getBlock(blockNumber, true);
+    for (const { hash } of prefetchedTransactions.filter(transaction => !isSimulated(transaction))) {
+      const transaction = await getTransaction(hash);
+      recentTransactions = [transaction, ...recentTransactions].slice(0, LISTED_TRANSACTION_COUNT);
+    }
+  }
+
+  /** Returns the latest mined transactions other than the simulator's, newest first. */
+  async function listTransactions() {
+    const latestBlockNumber = await provider.getBlockNumber();
+    nextBlockNumber = Math.max(nextBlockNumber, latestBlockNumber - MAX_SCANNED_BLOCK_COUNT);
+    while (nextBlockNumber <= latestBlockNumber) {
+      await scanBlock(nextBlockNumber++);
+    }
+    return recentTransactions;
   }
 
   return { getTransaction, listTransactions };

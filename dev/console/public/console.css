@@ -63,6 +63,7 @@ input[type='checkbox'] {
 }
 select {
   flex: none;
+  border-right: 8px solid transparent;
 }
 
 button {
@@ -134,6 +135,7 @@ button.chip {
 }
 
 #toast {
+  max-width: 560px;
   position: fixed;
   right: 32px;
   bottom: 24px;

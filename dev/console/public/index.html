@@ -30,6 +30,7 @@
             spellcheck="false"
           />
           <button id="fund-portfolio" class="primary">Fund wallet</button>
+          <p class="secondary">Sends ether and four tokens. Or add one token:</p>
           <form id="fund-form" class="row">
             <input id="fund-amount" class="grow" aria-label="Amount" value="1" pattern="\d+(\.\d+)?" required />
             <select id="fund-symbol" aria-label="Token to add"></select>
@@ -73,7 +74,7 @@
             <h2>Codes to redeem</h2>
             <button id="renew-codes" class="link">New codes</button>
           </div>
-          <div id="codes" class="stack" data-empty-text="Creating codes…"></div>
+          <div id="codes" class="stack" data-empty-text="No codes yet."></div>
         </section>
 
         <section class="card">

@@ -29,6 +29,10 @@ function showToast(message, className) {
   toastTimer = setTimeout(() => toast.replaceChildren(), TOAST_DURATION_MS);
 }
 
+export function showError(error) {
+  showToast(error.message, 'error');
+}
+
 /** Returns an event handler that runs `action` with its button disabled, then shows its result or its error. */
 export function createHandler(action) {
   return async event => {
@@ -38,7 +42,7 @@ export function createHandler(action) {
     try {
       showToast(await action(), '');
     } catch (error) {
-      showToast(error.message, 'error');
+      showError(error);
     } finally {
       button.disabled = false;
     }
@@ -55,7 +59,7 @@ export function pollApi(getPath, render) {
       if (JSON.stringify(result) !== renderedJson) render(result);
       renderedJson = JSON.stringify(result);
     } catch (error) {
-      showToast(`Could not refresh: ${error.message}`, 'error');
+      showError(error);
     }
   }
 
@@ -64,8 +68,12 @@ export function pollApi(getPath, render) {
   return poll;
 }
 
-export function formatAccount({ address, label }) {
+function formatAccount({ address, label }) {
   return label ?? `${address.slice(0, 6)}…${address.slice(-4)}`;
+}
+
+export function formatParties({ from, to }) {
+  return `${formatAccount(from)} to ${formatAccount(to)}`;
 }
 
 /** A row with a caption above a value, followed by `controls`. */

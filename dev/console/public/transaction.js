@@ -1,4 +1,4 @@
-import { createElement, formatAccount, getElement, pollApi } from './page.js';
+import { createElement, formatParties, getElement, pollApi } from './page.js';
 
 const hash = location.pathname.split('/').pop();
 
@@ -9,8 +9,8 @@ function getStatus(transaction) {
   return { textContent: 'Success', className: 'badge positive' };
 }
 
-function formatFullAccount({ address, label }) {
-  return [label, address].filter(Boolean).join(', ');
+function appendLabel(fieldName, { label }) {
+  return label ? `${fieldName}: ${label}` : fieldName;
 }
 
 function listFields(transaction) {
@@ -20,8 +20,8 @@ function listFields(transaction) {
   const { from, to, valueEther, nonce, receipt } = transaction;
   const fields = {
     Hash: hash,
-    From: formatFullAccount(from),
-    To: formatFullAccount(to),
+    [appendLabel('From', from)]: from.address,
+    [appendLabel('To', to)]: to.address ?? '',
     Value: `${valueEther} ETH`,
     Nonce: nonce,
   };
@@ -47,7 +47,7 @@ function createTransferRow({ token, amount, from, to }) {
     'div',
     {},
     createElement('strong', {}, `${amount} ${token.symbol}`),
-    createElement('p', { className: 'secondary' }, `${formatAccount(from)} to ${formatAccount(to)}`),
+    createElement('p', { className: 'secondary' }, formatParties({ from, to })),
   );
   const logo = createElement('img', { className: 'token-logo', src: `/assets/tokens/${token.logoUrl}`, alt: '' });
   return createElement('div', { className: 'row' }, logo, description);

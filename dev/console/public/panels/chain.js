@@ -1,4 +1,6 @@
-import { createElement, createHandler, formatAccount, getElement, pollApi, requestApi } from '../page.js';
+import { createElement, createHandler, createItem, formatParties, getElement, pollApi, requestApi } from '../page.js';
+
+const amountFormat = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 6 });
 
 function renderMiningStatus({ blockNumber, isPaused }) {
   const status = getElement('mining-status');
@@ -18,19 +20,23 @@ export function setUpMining() {
   });
 }
 
-function createTransactionLink({ hash, blockNumber, from, to }) {
-  return createElement(
-    'a',
-    { className: 'item', href: `/tx/${hash}`, target: '_blank' },
-    createElement('strong', { className: 'grow truncated' }, `${formatAccount(from)} to ${formatAccount(to)}`),
-    createElement('span', { className: 'secondary' }, `Block ${blockNumber.toLocaleString('en-US')}`),
-    createElement('span', { className: 'link' }, 'Details'),
-  );
+function summarizeAssets({ valueEther, receipt }) {
+  const assets = [
+    { symbol: 'ETH', amount: Number(valueEther) },
+    ...receipt.transfers.map(({ token, amount }) => ({ symbol: token.symbol, amount: Number(amount) })),
+  ].filter(asset => asset.amount > 0);
+  return assets.map(({ symbol, amount }) => `${amountFormat.format(amount)} ${symbol}`).join(', ') || 'Contract call';
+}
+
+function createTransactionItem(transaction) {
+  const link = createElement('a', { className: 'link', href: `/tx/${transaction.hash}`, target: '_blank' }, 'Details');
+  const caption = `${formatParties(transaction)}, block ${transaction.receipt.blockNumber}`;
+  return createItem(caption, summarizeAssets(transaction), link);
 }
 
 export function setUpTransactions() {
   pollApi(
     () => '/transactions',
-    transactions => getElement('transactions').replaceChildren(...transactions.map(createTransactionLink)),
+    transactions => getElement('transactions').replaceChildren(...transactions.map(createTransactionItem)),
   );
 }

@@ -1,4 +1,4 @@
-import { createCopyableItem, createHandler, getElement, requestApi } from '../page.js';
+import { createCopyableItem, createHandler, getElement, requestApi, showError } from '../page.js';
 
 function renderCodes({ giftCode, promoCode }) {
   getElement('codes').replaceChildren(
@@ -7,12 +7,12 @@ function renderCodes({ giftCode, promoCode }) {
   );
 }
 
-export async function setUpCodes() {
+export function setUpCodes() {
   getElement('renew-codes').onclick = createHandler(async () => {
     renderCodes(await requestApi('PUT', '/codes'));
     return 'Created new codes';
   });
-  renderCodes(await requestApi('GET', '/codes'));
+  requestApi('GET', '/codes').then(renderCodes, showError);
 }
 
 export function setUpImportSamples({ phrase, privateKey, keystore, keystorePassword }) {

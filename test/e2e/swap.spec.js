@@ -1,24 +1,17 @@
-const { Contract, parseEther, parseUnits, Wallet } = require('ethers');
+const { parseEther, parseUnits } = require('ethers');
 
-const { CONTRACTS, getTokenBySymbol } = require('../../dev/chain/catalog');
 const { expect, test } = require('./fixtures');
-const { enterAmount, expectStatus, getButton, openReview, selectToken, signStep } = require('./support/swap');
+const {
+  enterAmount,
+  expectStatus,
+  getButton,
+  getRouterAllowance,
+  openReview,
+  selectToken,
+  setAllowance,
+  signStep,
+} = require('./support/swap');
 const { choosePin } = require('./support/wallet');
-
-const TOKEN_ABI = ['function approve(address, uint256)', 'function allowance(address, address) view returns (uint256)'];
-
-function getRouterAllowance(chain, owner, symbol) {
-  return new Contract(getTokenBySymbol(symbol).address, TOKEN_ABI, chain.provider).allowance(
-    owner,
-    CONTRACTS.swapRouter02,
-  );
-}
-
-async function approveRouter(chain, privateKey, symbol, amount) {
-  const token = new Contract(getTokenBySymbol(symbol).address, TOKEN_ABI, new Wallet(privateKey, chain.provider));
-  await token.approve(CONTRACTS.swapRouter02, amount);
-  await chain.mine();
-}
 
 test('a new wallet swaps ETH for USDC and back', async ({ app, chain, page }) => {
   await app.open();
@@ -82,7 +75,7 @@ test('Max on ether leaves enough for the network fee', async ({ app, chain, page
 
 test('an earlier USDT approval is reset to zero before the new one', async ({ app, chain, page }) => {
   const { address, privateKey } = await app.openWithWallet({ balances: { ETH: '0.01', USDT: '500' } });
-  await approveRouter(chain, privateKey, 'USDT', 1n);
+  await setAllowance(chain, { privateKey, symbol: 'USDT', amount: 1n });
   await app.openTab('Trade');
   await expect(getButton(page, 'You pay token: USDT')).toBeVisible();
 
@@ -131,7 +124,7 @@ test('speeding up a swap past its deadline requotes it on the same nonce', async
 
 test('Revoke in Token approvals sets the allowance to zero', async ({ app, chain, page }) => {
   const { address, privateKey } = await app.openWithWallet({ balances: { ETH: '1' } });
-  await approveRouter(chain, privateKey, 'LINK', parseEther('40'));
+  await setAllowance(chain, { privateKey, symbol: 'LINK', amount: parseEther('40') });
   await app.openTab('Profile');
   await page.getByRole('button', { name: 'Token approvals' }).click();
 

@@ -23,6 +23,8 @@ const test = baseTest.extend({
   /** A funded account that sends the app's intents. */
   trader: async ({ chain, request, server }, use) => {
     const { address } = Wallet.createRandom();
+    // anvil can lose transactions of a batch that arrives while it mines an interval block.
+    await chain.pauseMining();
     await chain.provider.send('anvil_impersonateAccount', [address]);
     await chain.fund(address, { ETH: '100', DAI: '1000' });
 

@@ -14,7 +14,6 @@ MAX_RESERVE = (1 << 112) - 1
 class V2Pool:
     protocol: ClassVar[Literal["v2"]] = "v2"
     fee: ClassVar[int] = V2_FEE
-    min_gas: ClassVar[int] = V2_HOP_GAS
 
     address: str
     token0: str

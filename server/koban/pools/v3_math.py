@@ -31,10 +31,10 @@ def divide_rounding_up(numerator: int, denominator: int) -> int:
 @lru_cache(maxsize=65_536)
 def get_sqrt_price_at_tick(tick: int) -> int:
     """Return sqrt(1.0001 ** tick) in Q64.96."""
-    ratio = Q128
+    ratio, magnitude = Q128, abs(tick)
     for bit, factor in enumerate(_TICK_FACTORS):
-        if abs(tick) & (1 << bit):
-            ratio = ratio * factor // Q128
+        if magnitude & (1 << bit):
+            ratio = (ratio * factor) >> 128
     if tick > 0:
         ratio = UINT256_MAX // ratio
     return divide_rounding_up(ratio, Q128 // Q96)

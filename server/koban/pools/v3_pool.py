@@ -6,19 +6,18 @@ from dataclasses import dataclass, field, replace
 from typing import ClassVar, Literal
 
 from koban.pools.events import PoolEvent, V3Initialize, V3LiquidityChange, V3Swap
-from koban.pools.gas import V3_HOP_GAS
 from koban.pools.v3_math import Q96, calculate_output, get_sqrt_price_at_tick, get_tick_at_sqrt_price
 from koban.pools.v3_swap_table import SwapStep, SwapTable
 from koban.pools.v3_ticks import TickLiquidity, iterate_stop_ticks
 
-# Depth is measured over a 2% price move.
-DEPTH_SQRT_PRICE_RATIO = math.sqrt(1.02)
+# Depth is measured by the liquidity within a 2% price move, over which a V2 pair pays out about 1% of its reserve.
+NEARBY_PRICE_RATIO = 1.02
+NEARBY_SHARE_OF_DEPTH = 1 - 1 / math.sqrt(NEARBY_PRICE_RATIO)
 
 
 @dataclass(eq=False, slots=True)
 class V3Pool:
     protocol: ClassVar[Literal["v3"]] = "v3"
-    min_gas: ClassVar[int] = V3_HOP_GAS
 
     address: str
     token0: str
@@ -49,7 +48,7 @@ class V3Pool:
         Active liquidity alone is no measure of depth: a small position one tick wide makes it very large.
         """
         if token not in self._depths:
-            self._depths[token] = self._sum_nearby_output(token) / (1 - 1 / DEPTH_SQRT_PRICE_RATIO)
+            self._depths[token] = self._sum_nearby_output(token) / NEARBY_SHARE_OF_DEPTH
         return self._depths[token]
 
     def simulate_swap(self, src_token: str, src_amount: int) -> tuple[int, int] | None:
@@ -96,8 +95,8 @@ class V3Pool:
                 liquidity += -tick_liquidity.net if sells_token0 else tick_liquidity.net
 
     def _sum_nearby_output(self, dst_token: str) -> int:
-        min_price = int(self.sqrt_price_x96 / DEPTH_SQRT_PRICE_RATIO)
-        max_price = int(self.sqrt_price_x96 * DEPTH_SQRT_PRICE_RATIO)
+        min_price = int(self.sqrt_price_x96 / math.sqrt(NEARBY_PRICE_RATIO))
+        max_price = int(self.sqrt_price_x96 * math.sqrt(NEARBY_PRICE_RATIO))
         output = 0
         for step in self._iterate_steps(sells_token0=dst_token == self.token1):
             end_price = min(max(step.end_price, min_price), max_price)

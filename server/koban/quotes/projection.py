@@ -5,9 +5,8 @@ from collections.abc import Iterable
 from koban.pools.graph import PoolGraph
 from koban.pools.pool import Pool
 from koban.quotes.schemas import QuoteHop, QuoteRoute
+from koban.quotes.search import MAX_HOP_COUNT
 from koban.quotes.service import get_pool_token
-
-MAX_HOP_COUNT = 3
 
 
 def apply_routes(graph: PoolGraph, routes: Iterable[QuoteRoute]) -> PoolGraph:
@@ -30,8 +29,8 @@ def calculate_max_rates(graph: PoolGraph, src_token: str) -> dict[str, float]:
     max_rates = {get_pool_token(src_token): 1.0}
     for _ in range(MAX_HOP_COUNT):
         for token, rate in list(max_rates.items()):
-            for next_token, (best_hop, *_) in graph.hops[token].items():
-                max_rates[next_token] = max(max_rates.get(next_token, 0.0), rate * best_hop.max_rate)
+            for next_token, hops in graph.hops[token].items():
+                max_rates[next_token] = max(max_rates.get(next_token, 0.0), *(rate * hop.max_rate for hop in hops))
     return max_rates
 
 

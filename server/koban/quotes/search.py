@@ -1,57 +1,67 @@
-"""Search for single routes: Bellman-Ford by hop count, with a Pareto front of output and gas at each token."""
+"""Search for the best single route: Bellman-Ford over three rounds, on exact outputs net of gas."""
 
-from collections import defaultdict
+import math
+import sys
 from collections.abc import Container
 
-from koban.pools.gas import MAX_SWAP_GAS
+from koban.pools.gas import MAX_SWAP_GAS, V2_HOP_GAS
 from koban.pools.graph import Hop, PoolGraph
 from koban.pools.pool import Pool
 from koban.quotes.route import Route
 
+MAX_HOP_COUNT = 3
+# A route may pass through this many of each end's most liquid neighbors, so the work does not grow with the market.
+CONNECTORS_PER_TOKEN = 4
 
-def find_routes(
+
+class BestArrival:
+    """The route with the highest output net of gas that the search has found to one token."""
+
+    def __init__(self, gas_price: float) -> None:
+        self.route: Route | None = None
+        self._net_output = -math.inf
+        self._gas_price = gas_price
+
+    def try_hops(self, route: Route, hops: list[Hop], excluded_pools: Container[Pool]) -> None:
+        """Try `route` followed by each of `hops`. Only a hop that could beat the best route is simulated."""
+        min_gas_cost = (route.gas + V2_HOP_GAS) * self._gas_price
+        for hop in hops:
+            if (
+                hop.estimate_max_output(route.dst_amount) - min_gas_cost <= self._net_output
+                or hop.pool in excluded_pools
+            ):
+                continue
+            if result := hop.pool.simulate_swap(hop.src_token, route.dst_amount):
+                dst_amount, hop_gas = result
+                self._keep_if_better(route, hop, dst_amount, route.gas + hop_gas)
+
+    def _keep_if_better(self, route: Route, hop: Hop, dst_amount: int, gas: int) -> None:
+        # A route with no output ranks last, however little gas it uses.
+        net_output = dst_amount - gas * self._gas_price if dst_amount > 0 else -sys.float_info.max
+        if net_output > self._net_output and gas <= MAX_SWAP_GAS:
+            self.route = Route((*route.hops, hop), route.src_amount, dst_amount, gas)
+            self._net_output = net_output
+
+
+def find_best_route(
     graph: PoolGraph, src_token: str, dst_token: str, src_amount: int, excluded_pools: Container[Pool] = ()
-) -> list[Route]:
-    """Return the routes of up to three hops that no other route beats on both output and gas.
+) -> Route | None:
+    """Return None if every route would run out of liquidity."""
+    neighbors = graph.connectors[src_token][:CONNECTORS_PER_TOKEN] + graph.connectors[dst_token][:CONNECTORS_PER_TOKEN]
+    arrivals = {
+        token: BestArrival(graph.get_gas_price(token)) for token in [dst_token, *neighbors] if token != src_token
+    }
+    routes_by_token = {src_token: Route(hops=(), src_amount=src_amount, dst_amount=src_amount, gas=0)}
 
-    A pool's output grows with its input, so a partial route that reaches a token with less output for more gas than
-    another cannot be the start of the best route, whatever the gas price.
-    """
-    # After each hop, the tokens from which `dst_token` is still within reach.
-    targets_by_hop = [graph.hops[src_token].keys(), {dst_token, *graph.hops[dst_token]} - {src_token}, {dst_token}]
-    fronts: defaultdict[str, list[Route]] = defaultdict(list)
-    fronts[src_token] = [Route(hops=(), src_amount=src_amount, dst_amount=src_amount, gas=0)]
-
-    for hop_count, targets in enumerate(targets_by_hop):
-        partial_routes = [
-            (token, route)
-            for token, front in fronts.items()
-            for route in front
-            if token != dst_token and len(route.hops) == hop_count
-        ]
-        for token, route in partial_routes:
-            hops_by_target = graph.hops[token]
-            for target in hops_by_target.keys() & targets:
-                for hop in hops_by_target[target]:
-                    if hop.pool not in excluded_pools:
-                        _extend_route(route, hop, fronts[target])
-    return fronts[dst_token]
-
-
-def _extend_route(route: Route, hop: Hop, front: list[Route]) -> None:
-    """Add `route` followed by `hop` to `front`, unless a route in `front` is at least as good."""
-    if _is_dominated(front, route.dst_amount * hop.max_rate, route.gas + hop.pool.min_gas):
-        return
-    result = hop.pool.simulate_swap(hop.src_token, route.dst_amount)
-    if result is None:
-        return
-
-    dst_amount, hop_gas = result
-    gas = route.gas + hop_gas
-    if gas <= MAX_SWAP_GAS and not _is_dominated(front, dst_amount, gas):
-        front[:] = [other for other in front if other.dst_amount > dst_amount or other.gas < gas]
-        front.append(Route((*route.hops, hop), route.src_amount, dst_amount, gas))
-
-
-def _is_dominated(front: list[Route], dst_amount: float, gas: int) -> bool:
-    return any(route.dst_amount >= dst_amount and route.gas <= gas for route in front)
+    for hop_count in range(1, MAX_HOP_COUNT + 1):
+        targets = arrivals if hop_count < MAX_HOP_COUNT else [dst_token]
+        for token, route in routes_by_token.items():
+            for target in targets:
+                if hops := graph.hops[token].get(target):
+                    arrivals[target].try_hops(route, hops, excluded_pools)
+        routes_by_token = {
+            token: arrival.route
+            for token, arrival in arrivals.items()
+            if token != dst_token and arrival.route and len(arrival.route.hops) == hop_count
+        }
+    return arrivals[dst_token].route

@@ -5,14 +5,12 @@ from koban.catalog.tokens import ETHER_ADDRESS, get_token
 from koban.errors import ApiError
 from koban.pools.fees import FEE_DENOMINATOR
 from koban.pools.gas import TRANSACTION_GAS
-from koban.pools.graph import PoolGraph
+from koban.pools.graph import Hop, PoolGraph
 from koban.quotes.planner import plan_routes
 from koban.quotes.route import Route
 from koban.quotes.schemas import Quote, QuoteHop, QuoteRoute
 
 BPS_DENOMINATOR = 10_000
-# A quote reads nothing from the node, so routes are ranked at the block's base fee plus a typical tip.
-RANKING_PRIORITY_FEE_WEI = 10**8
 
 
 def get_pool_token(token_address: str) -> str:
@@ -58,8 +56,7 @@ def _find_best_routes(graph: PoolGraph, src_token: str, dst_token: str, src_amou
     if src_token not in graph.valuations or dst_token not in graph.valuations:
         raise ApiError(422, "no_route", "There is no market for this pair right now. Try another token.")
 
-    dst_per_gas = (graph.block.base_fee_per_gas + RANKING_PRIORITY_FEE_WEI) / graph.valuations[dst_token].rate
-    routes = plan_routes(graph, src_token, dst_token, src_amount, dst_per_gas)
+    routes = plan_routes(graph, src_token, dst_token, src_amount)
     if not routes:
         raise ApiError(422, "no_route", "There isn't enough liquidity for this swap. Try a smaller amount.")
     return routes
@@ -75,8 +72,9 @@ def _calculate_price_impact_bps(routes: list[Route], market_rate: float) -> int:
 
 
 def _serialize_route(route: Route) -> QuoteRoute:
-    hops = [
-        QuoteHop(protocol=hop.pool.protocol, src_token=hop.src_token, dst_token=hop.dst_token, fee=hop.pool.fee)
-        for hop in route.hops
-    ]
+    hops = [serialize_hop(hop) for hop in route.hops]
     return QuoteRoute(src_amount=route.src_amount, dst_amount=route.dst_amount, hops=hops)
+
+
+def serialize_hop(hop: Hop) -> QuoteHop:
+    return QuoteHop(protocol=hop.pool.protocol, src_token=hop.src_token, dst_token=hop.dst_token, fee=hop.pool.fee)

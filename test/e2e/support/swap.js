@@ -1,6 +1,22 @@
 const { expect } = require('@playwright/test');
+const { Contract, Wallet } = require('ethers');
 
+const { CONTRACTS, getTokenBySymbol } = require('../../../dev/chain/catalog');
 const { enterPin } = require('./wallet');
+
+const TOKEN_ABI = ['function approve(address, uint256)', 'function allowance(address, address) view returns (uint256)'];
+
+function getRouterAllowance(chain, owner, symbol) {
+  const token = new Contract(getTokenBySymbol(symbol).address, TOKEN_ABI, chain.provider);
+  return token.allowance(owner, CONTRACTS.swapRouter02);
+}
+
+/** Approves from outside the app. */
+async function setAllowance(chain, { privateKey, symbol, amount, spender = CONTRACTS.swapRouter02 }) {
+  const token = new Contract(getTokenBySymbol(symbol).address, TOKEN_ABI, new Wallet(privateKey, chain.provider));
+  await token.approve(spender, amount);
+  await chain.mine();
+}
 
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
@@ -34,4 +50,13 @@ function expectStatus(page, status) {
   return expect(page.getByText(status, { exact: true }).filter({ visible: true }).first()).toBeVisible();
 }
 
-module.exports = { enterAmount, expectStatus, getButton, openReview, selectToken, signStep };
+module.exports = {
+  enterAmount,
+  expectStatus,
+  getButton,
+  getRouterAllowance,
+  openReview,
+  selectToken,
+  setAllowance,
+  signStep,
+};

@@ -1,7 +1,6 @@
-import { getToken } from '../../../ethereum/catalog';
 import { calculateMinReceived, hasHighImpact, hasSevereImpact } from '../../../ethereum/swapRules';
-import { convertToFloat, formatPercent, formatPrice } from '../../../utils/format';
-import { formatAmountWithSymbol } from '../../../utils/transactionText';
+import { formatPercent } from '../../../utils/format';
+import { formatAmountWithSymbol, formatExchangeRate } from '../../../utils/transactionText';
 
 const FEE_UNITS_PER_PERCENT = 10_000;
 
@@ -23,15 +22,10 @@ export function getPriceImpactColor(quote) {
   return hasHighImpact(quote) ? 'warning' : 'text';
 }
 
-export function formatRate(quote, isInverted) {
-  const sides = [describeSide(quote.srcToken, quote.srcAmount), describeSide(quote.dstToken, quote.dstAmount)];
-  const [base, counter] = isInverted ? sides.reverse() : sides;
-  return `1 ${base.symbol} = ${formatPrice(counter.quantity / base.quantity)} ${counter.symbol}`;
-}
-
-function describeSide(tokenAddress, amount) {
-  const { symbol, decimals } = getToken(tokenAddress);
-  return { symbol, quantity: convertToFloat(amount, decimals) };
+export function formatRate({ srcToken, dstToken, srcAmount, dstAmount }, isInverted) {
+  return isInverted
+    ? formatExchangeRate({ fromToken: dstToken, toToken: srcToken, amountIn: dstAmount, amountOut: srcAmount })
+    : formatExchangeRate({ fromToken: srcToken, toToken: dstToken, amountIn: srcAmount, amountOut: dstAmount });
 }
 
 export function formatMinReceived(quote, slippageBps) {

@@ -1,11 +1,9 @@
-import { ApiError } from '../api/httpClient';
 import { getToken } from '../ethereum/catalog';
 import { buildOrderTypedData } from '../ethereum/order';
-import { selectAccount } from '../slices/accountSlice';
+import { selectIsSignedIn } from '../slices/accountSlice';
 import { orderReceived, ordersFailed, ordersReceived } from '../slices/ordersSlice';
-import { createRequestOrder } from '../utils/requestOrder';
-
-const startRequest = createRequestOrder();
+import { rethrowUnexpectedError } from '../utils/errors';
+import { callAccountApi } from './accountActions';
 
 /** A newer version of the app, on another device, may have traded a token that this one cannot show. */
 function hasKnownTokens(order) {
@@ -15,22 +13,12 @@ function hasKnownTokens(order) {
 /** Updates the cached orders. `selectOrdersError` reports a failed call. */
 export function refreshOrders() {
   return async (dispatch, getState, { orderApi }) => {
-    const accountId = selectAccount(getState())?.id;
-    if (!accountId) {
-      return;
-    }
-    const acceptResponse = startRequest(accountId);
-
     try {
-      const orders = await orderApi.fetchOrders();
-      if (selectAccount(getState())?.id === accountId && acceptResponse()) {
-        dispatch(ordersReceived(orders.filter(hasKnownTokens)));
-      }
+      const orders = await dispatch(callAccountApi(() => orderApi.fetchOrders()));
+      dispatch(ordersReceived(orders.filter(hasKnownTokens)));
     } catch (error) {
-      if (!(error instanceof ApiError)) {
-        throw error;
-      }
-      if (selectAccount(getState())?.id === accountId) {
+      rethrowUnexpectedError(error);
+      if (selectIsSignedIn(getState())) {
         dispatch(ordersFailed({ code: error.code, message: error.message }));
       }
     }

@@ -20,7 +20,8 @@ const REASON_TEXTS = {
 
 /** For example "2,000 USDC" or "0.71357 ETH". */
 export function formatOrderAmount(amount, token) {
-  return `${formatTokenAmount(amount, token.decimals).replace(/\.00$/, '')} ${token.symbol}`;
+  const digits = formatTokenAmount(amount, token.decimals);
+  return `${digits.includes('.') ? digits.replace(/\.?0+$/, '') : digits} ${token.symbol}`;
 }
 
 export function formatOrderPrice(rate, view) {
@@ -48,8 +49,9 @@ export function describeOrderStatus(order, nowMs) {
 
   if (order.status === 'filled') return `Filled ${formatPastTime(order.filledAt)}`;
   if (order.status === 'cancelled' || order.status === 'invalid') return `Cancelled ${formatPastTime(order.updatedAt)}`;
-  if (order.status === 'expired' || Date.parse(order.expiresAt) <= nowMs)
+  if (order.status === 'expired' || Date.parse(order.expiresAt) <= nowMs) {
     return `Expired ${formatPastTime(order.expiresAt)}`;
+  }
   return `Expires ${formatRelativeTime(order.expiresAt, nowMs)}`;
 }
 

@@ -14,7 +14,6 @@ from koban.catalog.contracts import CONTRACTS
 from koban.database import open_database
 from koban.errors import StartupError
 from koban.node.client import open_node
-from koban.node.errors import NodeError
 from koban.orders.service import cancel_all_orders
 from koban.schemas import Address
 from koban.settings import DatabaseSettings, NodeSettings, PrivateKey
@@ -43,15 +42,12 @@ def deploy_settlement(
     fee_recipient: Annotated[str, typer.Option(parser=parse_address, metavar="ADDRESS", help="Receives the fees.")],
 ) -> None:
     """Deploy LimitOrderSettlement to NODE_URL, paid by DEPLOYER_PRIVATE_KEY, and print its address."""
-    try:
-        typer.echo(asyncio.run(_deploy_settlement(DeploymentSettings(), owner, executor, fee_recipient)))
-    except NodeError as error:
-        raise StartupError(f"deployment through NODE_URL failed: {error}") from error
+    typer.echo(asyncio.run(_deploy_settlement(DeploymentSettings(), owner, executor, fee_recipient)))
 
 
 @app.command("cancel-open")
 def cancel_open_orders() -> None:
-    """Cancel every open order and notify its user. Run it after restoring a backup, before starting the worker."""
+    """Cancel every open order and notify its user. Run it before changing SETTLEMENT_ADDRESS."""
     typer.echo(f"Cancelled orders: {asyncio.run(_cancel_open_orders())}")
 
 

@@ -1,7 +1,7 @@
 """Finds the open orders whose whole amount can trade at their target."""
 
 import math
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 
 from sqlalchemy import ARRAY, ColumnElement, Numeric, String, literal
 from sqlmodel import and_, col, func, select
@@ -10,11 +10,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from koban.catalog.tokens import TOKENS
 from koban.database import get_utc_now
 from koban.errors import ApiError
+from koban.orders.bounds import QuoteBounds
 from koban.orders.models import LimitOrder
 from koban.orders.settlement import RATE_SCALE, calculate_signed_output
 from koban.orders.status import HAS_NO_SIGNED_FILL, IS_OPEN, lock_idle_orders, publish_order_events
 from koban.pools.graph import PoolGraph
-from koban.quotes.projection import calculate_max_rates
 from koban.quotes.schemas import Quote
 from koban.quotes.service import create_quote, get_pool_token
 
@@ -52,20 +52,24 @@ def build_target_condition(rates: Mapping[Pair, float]) -> ColumnElement[bool]:
     )
 
 
-async def list_candidates(session: AsyncSession, graph: PoolGraph) -> Sequence[LimitOrder]:
-    """Return the orders that are worth a quote: those whose target the best marginal rate reaches, after pool fees.
+async def list_candidates(session: AsyncSession, graph: PoolGraph) -> list[LimitOrder]:
+    """Return the orders that are worth a quote, because no upper bound shows that it would miss the target.
 
     Orders that were already attempted come last, so that none can keep another waiting.
     """
-    pairs = await list_open_pairs(session, graph)
-    rates_by_src = {src_token: calculate_max_rates(graph, src_token) for src_token in {pair[0] for pair in pairs}}
-    max_rates = {(src, dst): rates_by_src[src].get(get_pool_token(dst), 0.0) for src, dst in pairs}
-    result = await session.exec(
+    bounds = QuoteBounds(graph)
+    max_rates = {pair: bounds.get_max_rate(*pair) for pair in await list_open_pairs(session, graph)}
+    orders = await session.exec(
         select(LimitOrder)
         .where(IS_OPEN, HAS_NO_SIGNED_FILL, LimitOrder.expires_at > get_utc_now(), build_target_condition(max_rates))
         .order_by(col(LimitOrder.attempted_at).nulls_first(), col(LimitOrder.created_at))
     )
-    return result.all()
+    return [order for order in orders if is_within_output_bound(bounds, order)]
+
+
+def is_within_output_bound(bounds: QuoteBounds, order: LimitOrder) -> bool:
+    max_output = bounds.calculate_max_output(order.src_token, order.dst_token, order.src_amount)
+    return max_output * ROUNDING_MARGIN >= calculate_signed_output(order)
 
 
 def find_executable_quote(graph: PoolGraph, order: LimitOrder) -> Quote | None:

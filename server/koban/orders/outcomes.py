@@ -1,12 +1,12 @@
 """Applies the outcome of each signed fill to its order."""
 
-from sqlmodel import select
+from sqlmodel import and_, col, delete, exists, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from koban.database import SessionFactory
 from koban.node.client import NodeClient
 from koban.orders.models import LimitOrder, OrderStatus, StatusReason
-from koban.orders.settlement import decode_fill_amounts
+from koban.orders.settlement import FILL_REFERENCE_PREFIX, decode_fill_amounts
 from koban.orders.status import set_status
 from koban.transactions.models import OutgoingTransaction, TransactionStatus
 
@@ -27,7 +27,8 @@ async def apply_fill_outcomes(session_factory: SessionFactory, node: NodeClient)
             else:
                 await record_unconfirmed_fill(session, order, transaction)
             if transaction.is_final:
-                await release_transaction(session, order, transaction)
+                order.transaction_id = None
+        await erase_final_fills(session)
         await session.commit()
 
 
@@ -62,14 +63,18 @@ async def record_unconfirmed_fill(session: AsyncSession, order: LimitOrder, tran
         await set_status(session, [order], OrderStatus.OPEN, StatusReason.FILL_FAILED)
 
 
-async def release_transaction(session: AsyncSession, order: LimitOrder, transaction: OutgoingTransaction) -> None:
-    """Erase a final fill's calldata, which names the maker and would outlive the deletion of the account.
+async def erase_final_fills(session: AsyncSession) -> None:
+    """Erase the calldata of final fills, which names the maker and would outlive the deletion of the account.
 
     A failed fill keeps its row: its signature is public and its nonce unused, so `create_order` must recognize it.
     """
-    order.transaction_id = None
-    await session.flush()
-    if transaction.has_failed:
-        transaction.data = transaction.raw_transaction = b""
-    else:
-        await session.delete(transaction)
+    is_released_fill = and_(
+        col(OutgoingTransaction.is_final),
+        col(OutgoingTransaction.reference).startswith(FILL_REFERENCE_PREFIX),
+        col(OutgoingTransaction.data) != b"",
+        ~exists().where(col(LimitOrder.transaction_id) == OutgoingTransaction.id),
+    )
+    await session.exec(
+        delete(OutgoingTransaction).where(is_released_fill).filter_by(status=TransactionStatus.CONFIRMED)
+    )
+    await session.exec(update(OutgoingTransaction).where(is_released_fill).values(data=b"", raw_transaction=b""))

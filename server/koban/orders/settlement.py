@@ -19,6 +19,7 @@ RATE_SCALE = 10**36
 FEE_BPS = 10
 V2_POOL = 0
 FILL_SLIPPAGE_BPS = 50
+FILL_REFERENCE_PREFIX = "order:"
 
 ORDER_FIELD_TYPES = {
     "maker": "address",
@@ -75,7 +76,7 @@ def calculate_signed_output(order: LimitOrder) -> int:
 
 
 def get_fill_reference(order: LimitOrder) -> str:
-    return f"order:{keccak(order.signature).hex()}"
+    return FILL_REFERENCE_PREFIX + keccak(order.signature).hex()
 
 
 def build_fill_request(order: LimitOrder, quote: Quote, settlement_address: str) -> TransactionRequest:

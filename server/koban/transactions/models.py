@@ -21,11 +21,11 @@ class OutgoingTransaction(SQLModel, table=True):
     A reorganization can change `status` until `is_final` is set.
     """
 
-    __tablename__ = "outgoing_transaction"
+    __tablename__ = "outgoing_transactions"
     __table_args__ = (
         UniqueConstraint("sender", "nonce"),
         Index(
-            "ix_outgoing_transaction_live_reference",
+            "ix_outgoing_transactions_live_reference",
             "reference",
             unique=True,
             postgresql_where=text("NOT is_final OR status = 'CONFIRMED'"),

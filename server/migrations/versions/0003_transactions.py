@@ -9,7 +9,7 @@ down_revision = "0002"
 
 def upgrade() -> None:
     op.create_table(
-        "outgoing_transaction",
+        "outgoing_transactions",
         sa.Column("id", sa.Integer, primary_key=True),
         sa.Column("reference", sa.String, nullable=False, index=True),
         sa.Column("sender", sa.String, nullable=False),
@@ -35,8 +35,8 @@ def upgrade() -> None:
         sa.UniqueConstraint("sender", "nonce"),
     )
     op.create_index(
-        "ix_outgoing_transaction_live_reference",
-        "outgoing_transaction",
+        "ix_outgoing_transactions_live_reference",
+        "outgoing_transactions",
         ["reference"],
         unique=True,
         postgresql_where=sa.text("NOT is_final OR status = 'CONFIRMED'"),
@@ -50,4 +50,4 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("operator_keys")
-    op.drop_table("outgoing_transaction")
+    op.drop_table("outgoing_transactions")

@@ -9,6 +9,7 @@ import { FooterNote } from '../../../components/FooterNote';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { Text } from '../../../components/Text';
 import { calculateMinPayout, createOrder, ORDER_FEE_BPS } from '../../../ethereum/order';
+import { useNotificationSetting } from '../../../hooks/useNotificationSetting';
 import { selectActiveWallet } from '../../../slices/walletsSlice';
 import { formatTokenAmount, MISSING_VALUE } from '../../../utils/format';
 import { PairCards } from '../PairCards';
@@ -26,6 +27,7 @@ const EXPIRY_OPTIONS = [
 
 export function LimitForm({ pair, prefill, onChangePair, onPlaced }) {
   const wallet = useSelector(selectActiveWallet);
+  const notificationSetting = useNotificationSetting();
   const form = useLimitForm(pair, prefill);
   // A copy of the form, so that the user signs exactly what the review shows.
   const [review, setReview] = useState(null);
@@ -39,10 +41,11 @@ export function LimitForm({ pair, prefill, onChangePair, onPlaced }) {
     setReview({ order, walletId: wallet.id, view: price.view, funding });
   }
 
-  function handlePlaced() {
+  async function handlePlaced() {
     setReview(null);
     form.clearFields();
     onPlaced();
+    if (notificationSetting.permission === 'undetermined') await notificationSetting.requestPermission();
   }
 
   const footer = (

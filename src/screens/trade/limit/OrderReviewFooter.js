@@ -9,10 +9,12 @@ import { selectIsOffline } from '../../../slices/connectionSlice';
 
 function explainStep(step) {
   if (!step) return 'Signing is free and moves nothing.';
-  if (step.intent.kind === 'wrap')
+  if (step.intent.kind === 'wrap') {
     return 'Orders sell WETH, the token form of ETH. It stays in your wallet, and swaps back one to one.';
-  if (step.intent.amountIn === '0')
+  }
+  if (step.intent.amountIn === '0') {
     return 'This token needs its approval set to zero before it can change. Finish both steps, so that your other orders stay covered.';
+  }
   return 'An approval moves no tokens. Koban’s contract can use it only for orders that you sign.';
 }
 

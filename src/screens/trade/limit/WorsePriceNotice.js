@@ -24,7 +24,8 @@ export function WorsePriceNotice({ pair, amount, targetRate }) {
 
   function openAlertForm() {
     const target = formatPrice(convertRateToPrice(targetRate, view) * quoteTokenPrice).replace(/,/g, '');
-    navigation.navigate(Routes.ALERTS, { tokenAddress: baseToken.address, target });
+    const direction = view.isInverted ? 'above' : 'below';
+    navigation.navigate(Routes.ALERTS, { tokenAddress: baseToken.address, direction, target });
   }
 
   return (

@@ -21,15 +21,17 @@ export function OnChainCancelSheet({ order, isVisible, onClose }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { settlementAddress } = useServices().config;
+  // Each refetch replaces `order`, and a new step would be simulated again.
+  const { id, srcToken, dstToken, srcAmount, nonce } = order;
   const step = useMemo(
     () => ({
       title: 'Cancel on chain',
       actionLabel: 'Pay fee and cancel',
-      intent: createCancelOrderIntent(order, settlementAddress),
+      intent: createCancelOrderIntent({ srcToken, dstToken, srcAmount, nonce }, settlementAddress),
       // Keeps the order from filling while the transaction is pending.
-      beforeSign: () => dispatch(requestOrderCancel(order.id)),
+      beforeSign: () => dispatch(requestOrderCancel(id)),
     }),
-    [dispatch, order, settlementAddress],
+    [dispatch, id, srcToken, dstToken, srcAmount, nonce, settlementAddress],
   );
   const flow = useTransactionSteps(isVisible ? [step] : []);
   // The contract reverts only for a nonce that is already used.

@@ -93,15 +93,21 @@ class TimeoutMiddleware:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
-        timeout = asyncio.timeout(self._timeout_seconds)
+        has_responded = False
 
-        async def cancel_timeout_and_send(message: Message) -> None:
-            timeout.reschedule(None)
+        async def send_and_record(message: Message) -> None:
+            nonlocal has_responded
+            has_responded = True
             await send(message)
 
-        try:
-            async with timeout:
-                await self.app(scope, receive, cancel_timeout_and_send)
-        except TimeoutError:
-            error = ApiError(503, "request_timeout", "Koban is taking too long to answer. Try again shortly.")
-            await build_error_response(error)(scope, receive, send)
+        request_task = asyncio.ensure_future(self.app(scope, receive, send_and_record))
+        await asyncio.wait([request_task], timeout=self._timeout_seconds)
+        if request_task.done() or has_responded:
+            await request_task
+            return
+
+        # The answer does not wait for the cancellation, which takes psycopg up to 10 s on a dead connection.
+        request_task.cancel()
+        error = ApiError(503, "request_timeout", "Koban is taking too long to answer. Try again shortly.")
+        await build_error_response(error)(scope, receive, send)
+        await asyncio.gather(request_task, return_exceptions=True)

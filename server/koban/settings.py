@@ -37,7 +37,7 @@ class NodeSettings(EnvironmentSettings):
     broadcast_url: RpcUrl | None = Field(default=None, repr=False)
     relay_retention_seconds: PositiveInt = 300
     chain_id: PositiveInt = 1
-    block_poll_interval_seconds: PositiveFloat = 1
+    block_poll_interval_seconds: PositiveFloat = 0.25
     max_block_age_seconds: PositiveInt = 60
 
 

@@ -1,6 +1,6 @@
 """The checks that an API or worker process passes before it serves anything."""
 
-from koban.catalog.contracts import CONTRACTS, FEEDS
+from koban.catalog.contracts import CONTRACTS, FEED_DECIMALS, FEEDS
 from koban.catalog.erc20 import DECIMALS
 from koban.catalog.tokens import ERC20_TOKENS
 from koban.database import SessionFactory, open_database
@@ -9,8 +9,6 @@ from koban.migrations import fetch_database_revision, get_head_revision
 from koban.node.client import NodeClient, open_node
 from koban.node.types import Call
 from koban.settings import Settings
-
-FEED_DECIMALS = 8
 
 
 async def check_migrations(session_factory: SessionFactory) -> None:

@@ -2,7 +2,9 @@
 
 import asyncio
 import signal
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager, suppress
+from datetime import UTC
 from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler  # type: ignore[import-untyped]
@@ -32,7 +34,7 @@ from koban.transactions.sender import TransactionSender
 from koban.transactions.tracking import track_transactions
 from koban.transfers.indexer import TransferIndexer
 from koban.transfers.jobs import delete_idle_subscriptions
-from koban.worker_lock import run_with_worker_lock
+from koban.worker_lock import hold_worker_lock
 
 Action = Callable[[], Awaitable[object]]
 
@@ -57,8 +59,14 @@ def create_head_step(action: Action) -> BlockStep:
     return run_on_head
 
 
+async def run_job(action: Action) -> None:
+    # APScheduler would log the cancellation at shutdown as a failure.
+    with suppress(asyncio.CancelledError):
+        await action()
+
+
 class Worker:
-    """The work of one period during which this process holds the worker lock."""
+    """A standby follows the pools and prices too, so that it can take over without loading them."""
 
     def __init__(self, settings: WorkerSettings, session_factory: SessionFactory, node: NodeClient) -> None:
         self._settings = settings
@@ -68,30 +76,38 @@ class Worker:
         self._price_tracker = PriceTracker(node, self._pool_registry, settings.max_block_age_seconds)
         self._executor = TransactionSender(session_factory, node, settings, settings.executor_private_key)
         self._treasury = TransactionSender(session_factory, node, settings, settings.treasury_private_key)
-        self.block_follower = BlockFollower(node, self._create_block_steps())
+        pool_synchronizer = PoolSynchronizer(node, self._pool_registry)
+        self._standby_steps: list[BlockStep] = [pool_synchronizer.apply_block, self._price_tracker.apply_block]
+        self._block_follower = BlockFollower(node, self._standby_steps)
 
     async def run(self, stop_event: asyncio.Event) -> None:
-        # A job that is late because the event loop was busy still runs, once.
-        scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"coalesce": True, "misfire_grace_time": None})
-        for interval_seconds, action in self._create_jobs():
-            scheduler.add_job(action, "interval", seconds=interval_seconds, next_run_time=get_utc_now())
+        # A worker that is still loading the pools must not take the lock from one that is ready.
+        await self._block_follower.try_poll()
+        async with asyncio.TaskGroup() as task_group:
+            lock_task = task_group.create_task(hold_worker_lock(self._settings.database_url, self._activate))
+            await self._block_follower.run(self._settings.block_poll_interval_seconds, stop_event)
+            lock_task.cancel()
 
-        # The first poll loads the pools that the jobs read.
-        await self.block_follower.try_poll()
+    @contextmanager
+    def _activate(self) -> Iterator[None]:
+        # A job that is late because the event loop was busy still runs, once.
+        scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
+        for interval_seconds, action in self._create_jobs():
+            scheduler.add_job(run_job, "interval", [action], seconds=interval_seconds, next_run_time=get_utc_now())
         scheduler.start()
+        self._block_follower.steps = self._standby_steps + self._create_active_steps()
         try:
-            await self.block_follower.run(self._settings.block_poll_interval_seconds, stop_event)
+            yield
         finally:
+            self._block_follower.steps = self._standby_steps
             # This cancels the running jobs, which rolls their database transactions back.
             scheduler.shutdown()
 
-    def _create_block_steps(self) -> list[BlockStep]:
+    def _create_active_steps(self) -> list[BlockStep]:
         settings, session_factory, node = self._settings, self._session_factory, self._node
         order_executor = OrderExecutor(session_factory, node, settings, self._pool_registry, self._executor)
         payout_processor = PayoutProcessor(session_factory, node, self._treasury, settings.max_gas_stipend_wei)
         return [
-            PoolSynchronizer(node, self._pool_registry).apply_block,
-            self._price_tracker.apply_block,
             lambda update: check_alerts(session_factory, self._price_tracker),
             create_head_step(partial(track_transactions, session_factory, node)),
             create_head_step(order_executor.process_block),
@@ -100,7 +116,7 @@ class Worker:
             create_head_step(self._treasury.broadcast_pending),
             SampleRecorder(node, self._price_tracker, session_factory).apply_block,
             TransferIndexer(node, session_factory).apply_block,
-            create_head_step(lambda: record_worker_run(session_factory, self.block_follower.failed_step_count)),
+            create_head_step(lambda: record_worker_run(session_factory, self._block_follower.failed_step_count)),
         ]
 
     def _create_jobs(self) -> list[tuple[int, Action]]:
@@ -128,6 +144,4 @@ async def run_worker(settings: WorkerSettings) -> None:
         open_database(settings.database_url) as session_factory,
         open_node(settings.node_url, settings.broadcast_url) as node,
     ):
-        await run_with_worker_lock(
-            settings.database_url, lambda: Worker(settings, session_factory, node).run(stop_event), stop_event
-        )
+        await Worker(settings, session_factory, node).run(stop_event)

@@ -75,9 +75,17 @@ async def shared_chain(chain_description):
         yield LocalChain(chain_description, node)
 
 
+@pytest.fixture(scope="session")
+def shared_followers():
+    return []
+
+
 @pytest.fixture
-async def chain(shared_chain):
+async def chain(shared_chain, shared_followers):
     """The seeded chain, with a new head block. Every change is reverted after the test."""
+    # A follower that knows the seeded block sees the next one as a reorganization, and need not reload every pool.
+    for follower in shared_followers:
+        await follower.poll()
     snapshot_id = await shared_chain.request("evm_snapshot")
     await shared_chain.request("evm_setTime", int(time.time()))
     await shared_chain.randomize_coinbase()
@@ -112,10 +120,11 @@ def settings(database_url, chain_description):
 
 
 @pytest.fixture(scope="session")
-async def shared_app(settings):
+async def shared_app(settings, shared_followers):
     app = create_app(settings)
     async with LifespanManager(app, startup_timeout=60, shutdown_timeout=60):
         await app.state.block_follower.poll()
+        shared_followers.append(app.state.block_follower)
         yield app
 
 

@@ -33,7 +33,7 @@ async def test_refuses_a_settlement_address_without_code(settings):
         await run_startup_checks(settings.model_copy(update={"settlement_address": create_address()}))
 
 
-@pytest.mark.parametrize(("address", "name"), [(CONTRACTS.swap_router02, "swap_router02"), (FEEDS["EUR"], "EUR/USD")])
+@pytest.mark.parametrize(("address", "name"), [(CONTRACTS.swap_router02, "swapRouter02"), (FEEDS["EUR"], "EUR/USD")])
 async def test_names_a_contract_without_code(settings, chain, address, name):
     await chain.request("anvil_setCode", address, "0x")
 

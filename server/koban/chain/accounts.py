@@ -4,7 +4,6 @@ from koban.addresses import ZERO_ADDRESS
 from koban.catalog.erc20 import DECIMALS, TOTAL_SUPPLY
 from koban.chain.schemas import AccountType, ChainAccount, Nonces
 from koban.node.client import NodeClient
-from koban.node.errors import RpcError
 from koban.node.multicall import WORD_BYTES
 from koban.node.simulation import RevertError, simulate_call
 
@@ -30,16 +29,8 @@ async def classify_account(node: NodeClient, address: str, code: str) -> Account
     return "token" if await is_token_contract(node, address) else "contract"
 
 
-async def fetch_finalized_nonce(node: NodeClient, address: str) -> int | None:
-    try:
-        return await node.get_nonce(address, "finalized")
-    except RpcError:
-        # When finality is delayed, the finalized block is older than the 128 blocks of state that geth keeps.
-        return None
-
-
 async def fetch_account(node: NodeClient, address: str, relayed_nonces: set[int]) -> ChainAccount:
-    finalized_nonce = await fetch_finalized_nonce(node, address)
+    finalized_nonce = await node.get_finalized_nonce(address)
     code, latest_count, pending_count = await node.request_batch(
         [
             ("eth_getCode", [address, "latest"]),

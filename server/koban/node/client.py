@@ -83,6 +83,13 @@ class NodeClient(RpcTransport):
     async def get_nonce(self, address: str, block_id: BlockId = "latest") -> int:
         return int(await self.request("eth_getTransactionCount", address, encode_block_id(block_id)), 16)
 
+    async def get_finalized_nonce(self, address: str) -> int | None:
+        """Return None if the node has pruned the finalized block's state, as geth does when finality is delayed."""
+        try:
+            return await self.get_nonce(address, "finalized")
+        except RpcError:
+            return None
+
     async def get_balance(self, address: str, block_id: BlockId = "latest") -> int:
         return int(await self.request("eth_getBalance", address, encode_block_id(block_id)), 16)
 

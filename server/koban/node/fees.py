@@ -29,6 +29,12 @@ def calculate_fee_caps(next_base_fee: int, tip: int) -> FeeCaps:
     return FeeCaps(max_fee_per_gas=2 * next_base_fee + priority_fee, max_priority_fee_per_gas=priority_fee)
 
 
+def separate_tips(slow_tip: int, normal_tip: int, fast_tip: int) -> tuple[int, int, int]:
+    """When recent transactions all paid the same tip, a faster speed must still outbid them."""
+    normal_tip = max(normal_tip, slow_tip * 5 // 4)
+    return slow_tip, normal_tip, max(fast_tip, normal_tip * 3 // 2)
+
+
 async def fetch_fees(node: NodeClient) -> Fees:
     history = await node.web3.eth.fee_history(HISTORY_BLOCK_COUNT, "latest", TIP_PERCENTILES)
     next_base_fee = history["baseFeePerGas"][-1]
@@ -40,6 +46,6 @@ async def fetch_fees(node: NodeClient) -> Fees:
     else:
         tips = [await node.web3.eth.max_priority_fee] * len(TIP_PERCENTILES)
 
-    slow, normal, fast = (calculate_fee_caps(next_base_fee, tip) for tip in tips)
+    slow, normal, fast = (calculate_fee_caps(next_base_fee, tip) for tip in separate_tips(*tips))
     block_number = history["oldestBlock"] + len(history["gasUsedRatio"]) - 1
     return Fees(block_number=block_number, base_fee_per_gas=next_base_fee, slow=slow, normal=normal, fast=fast)

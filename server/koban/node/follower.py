@@ -3,7 +3,8 @@
 import asyncio
 from collections import deque
 from collections.abc import Awaitable, Callable, Sequence
-from dataclasses import dataclass, field
+from contextlib import suppress
+from dataclasses import dataclass, field, replace
 from typing import NamedTuple
 
 import structlog
@@ -11,7 +12,6 @@ import structlog
 from koban.node.client import NodeClient
 from koban.node.errors import NodeError
 from koban.node.types import Block, Log
-from koban.stopping import wait_for_stop
 
 # Two epochs: the depth at which mainnet finalizes a block.
 HISTORY_BLOCK_COUNT = 64
@@ -41,24 +41,23 @@ BlockStep = Callable[[BlockUpdate], Awaitable[None]]
 
 class BlockFollower:
     def __init__(self, node: NodeClient, steps: Sequence[BlockStep]) -> None:
-        # The most recent block that every step has received.
+        # May be replaced at any time, with effect from the next block.
+        self.steps = steps
+        # The most recent block that every step has received, and the number of steps that raised on it.
         self.latest_block: Block | None = None
+        self.failed_step_count = 0
         self._node = node
-        self._steps = steps
         self._history: deque[BlockWithLogs] = deque(maxlen=HISTORY_BLOCK_COUNT)
-        self._failed_step_indexes: set[int] = set()
+        self._completed_steps: list[BlockStep] = []
         self._lock = asyncio.Lock()
-
-    @property
-    def failed_step_count(self) -> int:
-        """The number of steps that raised on their most recent block."""
-        return len(self._failed_step_indexes)
 
     async def run(self, interval_seconds: float, stop_event: asyncio.Event) -> None:
         """Poll until `stop_event` is set. The poll in progress is completed first."""
         while not stop_event.is_set():
             await self.try_poll()
-            await wait_for_stop(stop_event, interval_seconds)
+            with suppress(TimeoutError):
+                async with asyncio.timeout(interval_seconds):
+                    await stop_event.wait()
 
     async def try_poll(self) -> None:
         try:
@@ -97,6 +96,7 @@ class BlockFollower:
         is_linked = self._is_delivered(entry.block.parent_hash)
         if not is_linked:
             self._history.clear()
+            self._completed_steps.clear()
         orphaned_blocks: list[BlockWithLogs] = []
         while self._history and self._history[-1].block.hash != entry.block.parent_hash:
             orphaned_blocks.insert(0, self._history.pop())
@@ -104,13 +104,18 @@ class BlockFollower:
             logger.warning("chain_reorganized", block_number=entry.block.number, depth=len(orphaned_blocks))
         self._history.append(entry)
 
-        for step_index, step in enumerate(self._steps):
-            is_reset = not is_linked or step_index in self._failed_step_indexes
+        await self._run_steps(BlockUpdate(entry.block, entry.logs, is_head, orphaned_blocks=orphaned_blocks))
+
+    async def _run_steps(self, update: BlockUpdate) -> None:
+        steps = self.steps
+        completed_steps = []
+        for step in steps:
             try:
-                await step(BlockUpdate(entry.block, entry.logs, is_head, is_reset, orphaned_blocks))
+                await step(replace(update, is_reset=step not in self._completed_steps))
             except Exception:
-                logger.exception("block_step_failed", step_index=step_index, block_number=entry.block.number)
-                self._failed_step_indexes.add(step_index)
+                logger.exception("block_step_failed", block_number=update.block.number)
             else:
-                self._failed_step_indexes.discard(step_index)
-        self.latest_block = entry.block
+                completed_steps.append(step)
+        self._completed_steps = completed_steps
+        self.failed_step_count = len(steps) - len(completed_steps)
+        self.latest_block = update.block

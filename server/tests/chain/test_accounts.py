@@ -1,7 +1,6 @@
 import pytest
 
 from koban.catalog.contracts import CONTRACTS
-from koban.chain.accounts import fetch_finalized_nonce
 from tests.chain.helpers import USDC, fetch_account
 from tests.support.chain import create_address
 
@@ -19,7 +18,7 @@ async def test_reports_the_nonce_at_finalized_latest_and_pending(client, chain, 
 async def test_finalized_nonce_is_missing_when_its_state_is_pruned(proxied_node, node_proxy):
     node_proxy.fail_method("eth_getTransactionCount", "missing trie node")
 
-    assert await fetch_finalized_nonce(proxied_node, create_address()) is None
+    assert await proxied_node.get_finalized_nonce(create_address()) is None
 
 
 @pytest.mark.parametrize(

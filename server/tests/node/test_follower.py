@@ -139,3 +139,13 @@ async def test_resets_only_the_step_that_failed(chain, follower, step, later_ste
 
     assert [update.is_reset for update in step.updates] == [True]
     assert [update.is_reset for update in later_step.updates] == [False, False]
+
+
+async def test_added_step_starts_with_a_reset(chain, follower, step):
+    added_step = RecordingStep()
+    follower.steps = [step, added_step]
+    await chain.mine(2)
+
+    await follower.poll()
+
+    assert [update.is_reset for update in added_step.updates] == [True, False]

@@ -76,15 +76,19 @@ async def count_operator_transactions(chain, block_id="latest"):
     )
 
 
-@pytest.mark.parametrize("api_index", [0, 1])
-async def test_event_reaches_a_client_on_either_api_process(deployment, cluster, trader, api_index):
-    async with connect_socket(cluster.apis[api_index].url) as socket:
-        await socket.authenticate(deployment.encode_token(trader.user_session))
+async def test_events_of_an_api_and_of_the_worker_reach_a_client_on_either_api(deployment, cluster, trader):
+    async with (
+        connect_socket(cluster.apis[0].url) as first_socket,
+        connect_socket(cluster.apis[1].url) as second_socket,
+    ):
+        for socket in (first_socket, second_socket):
+            await socket.authenticate(deployment.encode_token(trader.user_session))
 
         await trader.create_due_work()
+        await deployment.mine_until(trader.is_work_complete)
 
-        assert (await socket.receive_event("alert"))["status"] == "triggered"
-    await deployment.mine_until(trader.is_work_complete)
+        for socket in (first_socket, second_socket):
+            assert [(await socket.receive_event("alert"))["status"] for _ in range(2)] == ["active", "triggered"]
 
 
 @pytest.mark.parametrize("is_broadcast", [False, True], ids=["before_broadcast", "after_broadcast"])

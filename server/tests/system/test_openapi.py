@@ -54,12 +54,12 @@ def substitute_catalog_values(fields, draw):
             fields[name] = draw(st.sampled_from(TOKENS)).address
 
 
-@pytest.mark.parametrize("mode", schemathesis.GenerationMode, ids=lambda mode: mode.value)
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-@settings(max_examples=15, suppress_health_check=list(HealthCheck))
+@settings(max_examples=30, suppress_health_check=list(HealthCheck))
 @given(data=st.data())
-def test_response_is_not_a_500_and_matches_its_schema(api, connection, headers, operation, mode, data):
-    case = data.draw(operation.as_strategy(generation_mode=mode))
+def test_response_is_not_a_500_and_matches_its_schema(api, connection, headers, operation, data):
+    valid_and_invalid_cases = [operation.as_strategy(generation_mode=mode) for mode in schemathesis.GenerationMode]
+    case = data.draw(st.one_of(valid_and_invalid_cases))
     for fields in (case.query, case.body):
         if isinstance(fields, dict):
             substitute_catalog_values(fields, data.draw)

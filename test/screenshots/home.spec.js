@@ -64,8 +64,8 @@ test('Preferences', async ({ app, page, capture, captureVariants }) => {
 
 test('Crash recovery', async ({ app, page, capture, captureVariants }) => {
   await app.openWithWallet();
-  // Profile cannot render an unknown appearance.
-  await dispatchAction(page, 'settings/appearanceChanged', 'unknown');
+  // Profile cannot render an unknown currency.
+  await dispatchAction(page, 'settings/currencyChanged', 'unknown');
   await app.openTab('Profile');
   await captureVariants('crash');
 

@@ -1,6 +1,6 @@
-import { ApiError } from '../api/httpClient';
 import { balancesFailed, balancesReceived } from '../slices/balancesSlice';
 import { selectActiveWallet, selectWalletById } from '../slices/walletsSlice';
+import { rethrowUnexpectedError } from '../utils/errors';
 import { createRequestOrder } from '../utils/requestOrder';
 
 const startRequest = createRequestOrder();
@@ -37,9 +37,7 @@ export function refreshBalances(walletId) {
     try {
       await dispatch(fetchBalances(wallet));
     } catch (error) {
-      if (!(error instanceof ApiError)) {
-        throw error;
-      }
+      rethrowUnexpectedError(error);
     }
   };
 }

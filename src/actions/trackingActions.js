@@ -1,4 +1,3 @@
-import { ApiError } from '../api/httpClient';
 import { isPastDeadline } from '../ethereum/intents';
 import { getCurrentAttempt } from '../ethereum/transactionRecord';
 import { resolveStatus } from '../ethereum/transactionStatus';
@@ -8,6 +7,7 @@ import {
   selectTransaction,
   transactionUpdated,
 } from '../slices/transactionsSlice';
+import { rethrowUnexpectedError } from '../utils/errors';
 import { createRequestOrder } from '../utils/requestOrder';
 
 // Longer than the request timeout, so that a rebroadcast never overlaps the previous broadcast.
@@ -23,9 +23,7 @@ export function trackTransactions() {
         try {
           await dispatch(checkTransaction(transaction));
         } catch (error) {
-          if (!(error instanceof ApiError)) {
-            throw error;
-          }
+          rethrowUnexpectedError(error);
         }
       }),
     );
@@ -60,11 +58,13 @@ function checkTransaction({ id, from, attempts }) {
 function rebroadcastTransaction(id) {
   return async (dispatch, getState, { chainApi }) => {
     const transaction = selectTransaction(getState(), id);
+    if (transaction.status !== 'pending' || !selectIsReplaceable(getState(), id)) {
+      return;
+    }
     const { intent, rawTransaction } = getCurrentAttempt(transaction);
     const now = Date.now();
-    const isLive = transaction.status === 'pending' && selectIsReplaceable(getState(), id);
     const isDue = now - transaction.lastBroadcastAt >= REBROADCAST_INTERVAL_MS;
-    if (isLive && isDue && !isPastDeadline(intent, now)) {
+    if (isDue && !isPastDeadline(intent, now)) {
       dispatch(transactionUpdated({ id, changes: { lastBroadcastAt: now } }));
       await chainApi.broadcastTransaction(rawTransaction);
     }

@@ -2,7 +2,7 @@ import { parseEther } from 'ethers';
 import { createTransactionFixture, deferNextCall, RECIPIENT, UNREACHABLE_ERROR, USDC } from '../../test/transactions';
 import { ApiError } from '../api/httpClient';
 import { ETHER_ADDRESS } from '../ethereum/catalog';
-import { DROP_TIMEOUT_MS, NODE_LAG_TOLERANCE_MS } from '../ethereum/transactionStatus';
+import { DROP_TIMEOUT_MS, NODE_LAG_TOLERANCE_MS, RECEIPT_RETENTION_MS } from '../ethereum/transactionStatus';
 import { selectIsReplaceable } from '../slices/transactionsSlice';
 import { prepareSpeedUp } from './replacementActions';
 import { REBROADCAST_INTERVAL_MS } from './trackingActions';
@@ -171,6 +171,32 @@ describe('a used nonce', () => {
     await earlyPoll;
 
     expect(getStatus(id)).toBe('pending');
+  });
+});
+
+describe('a receipt that the node pruned while the app was closed', () => {
+  function reopenAfterPruning(hash) {
+    chainApi.finalize();
+    chainApi.fetchTransaction.mockResolvedValue({ hash, status: 'unknown', receipt: null });
+    return fixture.trackAfter(2 * RECEIPT_RETENTION_MS);
+  }
+
+  test('leaves a confirmed transaction confirmed', async () => {
+    const hash = await fixture.submitSend();
+    await fixture.mineAndTrack();
+
+    await reopenAfterPruning(hash);
+
+    expect(fixture.getTransaction(hash)).toMatchObject({ status: 'confirmed', isFinal: true });
+  });
+
+  test('makes the result of a pending transaction unknown instead of failed', async () => {
+    const hash = await fixture.submitSend();
+    chainApi.mineBlock();
+
+    await reopenAfterPruning(hash);
+
+    expect(getStatus(hash)).toBe('unknown');
   });
 });
 

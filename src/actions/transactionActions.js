@@ -63,7 +63,10 @@ export function submitTransaction(request, signer) {
     const id = replacesId ?? attempt.hash;
 
     const transactions = selectWalletTransactions(getState(), walletId);
-    if (listAcceptedAttempts(transactions, nonce).some(other => other.hash === attempt.hash)) {
+    const finalTransactions = transactions.filter(transaction => transaction.isFinal);
+    if (
+      [...listAcceptedAttempts(transactions, nonce), ...finalTransactions].some(({ hash }) => hash === attempt.hash)
+    ) {
       return id;
     }
     if (replacesId) {

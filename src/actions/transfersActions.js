@@ -1,5 +1,4 @@
 import { hexlify, randomBytes } from 'ethers';
-import { ApiError } from '../api/httpClient';
 import {
   selectPendingDeletions,
   selectSubscription,
@@ -8,6 +7,7 @@ import {
   transfersFailed,
   transfersReceived,
 } from '../slices/transfersSlice';
+import { rethrowUnexpectedError } from '../utils/errors';
 import { createRequestOrder } from '../utils/requestOrder';
 
 const SUBSCRIPTION_ID_BYTES = 16;
@@ -25,9 +25,7 @@ export function refreshTransfers({ id: walletId, address }) {
     try {
       await dispatch(fetchTransferPages(walletId));
     } catch (error) {
-      if (!(error instanceof ApiError)) {
-        throw error;
-      }
+      rethrowUnexpectedError(error);
       dispatch(transfersFailed({ walletId, message: error.message }));
     }
   };
@@ -60,9 +58,7 @@ export function deleteRemovedSubscriptions() {
         dispatch(subscriptionDeleted(subscription.subscriptionId));
       }
     } catch (error) {
-      if (!(error instanceof ApiError)) {
-        throw error;
-      }
+      rethrowUnexpectedError(error);
     }
   };
 }

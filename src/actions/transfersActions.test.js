@@ -37,6 +37,19 @@ test('drops a transfer that a reorganization removed', async () => {
   expect(await fetchTransferIds()).toEqual([90]);
 });
 
+test('keeps cached transfers after the server has let the subscription expire', async () => {
+  chainApi.incomingTransfers.push(createTransfer(105));
+  await fetchTransferIds();
+
+  chainApi.fetchTransfers.mockResolvedValue({
+    transfers: [],
+    trackedSince: '2027-06-01T00:00:00Z',
+    nextFromBlock: 900,
+  });
+
+  expect(await fetchTransferIds()).toEqual([105]);
+});
+
 test('follows pages until the last', async () => {
   chainApi.incomingTransfers.push(createTransfer(90));
   chainApi.fetchTransfers.mockResolvedValueOnce({ transfers: [createTransfer(10)], nextFromBlock: 11, hasMore: true });

@@ -3,24 +3,24 @@
 /** Chain reads and broadcasts. No call carries the session token, so none ties an address to a profile. */
 export function createChainApi({ guest }) {
   return {
-    /** @returns {Promise<Schemas['BalancesPublic']['balances']>} */
+    /** @returns {Promise<Schemas['Balances']['balances']>} */
     async fetchBalances(address) {
       const { balances } = await guest.get('/chain/balances', { params: { address } });
       return balances;
     },
 
-    /** @returns {Promise<Schemas['AllowancesPublic']['allowances']>} */
+    /** @returns {Promise<Schemas['Allowances']['allowances']>} */
     async fetchAllowances(owner, spender) {
       const { allowances } = await guest.get('/chain/allowances', { params: { owner, spender } });
       return allowances;
     },
 
-    /** @returns {Promise<Schemas['ChainAccountPublic']>} */
+    /** @returns {Promise<Schemas['ChainAccount']>} */
     fetchAccount(address) {
       return guest.get('/chain/account', { params: { address } });
     },
 
-    /** @returns {Promise<Schemas['FeesPublic']>} */
+    /** @returns {Promise<Schemas['Fees']>} */
     fetchFees() {
       return guest.get('/chain/fee');
     },

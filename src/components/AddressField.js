@@ -1,12 +1,14 @@
+import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../hooks/useServices';
 import { fonts } from '../theme/typography';
+import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 import { TextLink } from './TextLink';
 import { showToast } from './Toast';
 
-/** A text field that shows a whole address, with a Paste link. */
-export function AddressField({ onChangeText, right, ...fieldProps }) {
+/** A text field that shows a whole address, with Paste while it is empty and Clear afterwards. */
+export function AddressField({ value, onChangeText, right, ...fieldProps }) {
   const { clipboard } = useServices().platform;
 
   async function pasteText() {
@@ -20,7 +22,8 @@ export function AddressField({ onChangeText, right, ...fieldProps }) {
 
   return (
     <TextField
-      placeholder="0x…"
+      placeholder="Ethereum address"
+      value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"
       autoComplete="off"
@@ -30,10 +33,22 @@ export function AddressField({ onChangeText, right, ...fieldProps }) {
       scrollEnabled={false}
       returnKeyType="done"
       submitBehavior="blurAndSubmit"
-      inputStyle={styles.input}
+      inputStyle={[styles.input, value === '' && styles.emptyInput]}
       right={
         <>
-          <TextLink label="Paste" onPress={pasteText} />
+          {value === '' ? (
+            <TextLink label="Paste" onPress={pasteText} />
+          ) : (
+            <IconButton
+              icon={X}
+              size={18}
+              color="textSecondary"
+              label="Clear"
+              hitSlop={6}
+              onPress={() => onChangeText('')}
+              style={styles.clearButton}
+            />
+          )}
           {right}
         </>
       }
@@ -52,4 +67,7 @@ const styles = StyleSheet.create({
     lineHeight: 20,
     textAlignVertical: 'top',
   },
+  // Centers the one-line placeholder in a field that is two lines high.
+  emptyInput: { paddingTop: 21, paddingBottom: 0, fontFamily: fonts.regular },
+  clearButton: { width: 32, marginLeft: -10, marginRight: -8 },
 });

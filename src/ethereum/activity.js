@@ -1,3 +1,4 @@
+import { ZeroAddress } from 'ethers';
 import { ETHER_ADDRESS, getToken } from './catalog';
 
 /**
@@ -25,12 +26,12 @@ export function buildActivity(wallet, { transactions, transfers, redemptions, or
     ...orders.filter(({ maker, status }) => maker === wallet.address && status === 'filled').map(convertFill),
   ];
   const listedHashes = new Set([...transactions, ...payouts].map(entry => entry.hash));
-  const receipts = transfers
+  const incomingEntries = transfers
     .filter(transfer => transfer.hash === null || !listedHashes.has(transfer.hash))
     .map(transfer => convertTransfer(transfer, payouts))
     .filter(entry => BigInt(entry.amountOut) > 0n);
 
-  return [...transactions, ...payouts, ...receipts]
+  return [...transactions, ...payouts, ...incomingEntries]
     .filter(hasKnownTokens)
     .map(entry => ({ ...ENTRY_DEFAULTS, ...entry, walletId: wallet.id, timestamp: getTimestamp(entry) }))
     .reverse()
@@ -70,7 +71,18 @@ function convertTransfer({ id, hash, tokenAddress, from, amount, blockNumber, mi
   // Ether from a contract has no log and so no hash. It is the block's total, which includes that block's fills.
   const filledWei = hash === null ? sumEtherPayouts(payouts, blockNumber) : 0n;
   const amountOut = (BigInt(amount) - filledWei).toString();
-  return { id: `transfer:${id}`, kind: 'receive', hash, from, toToken: tokenAddress, amountOut, blockNumber, minedAt };
+  const isMint = from === ZeroAddress;
+  return {
+    id: `transfer:${id}`,
+    kind: 'receive',
+    hash,
+    from: isMint ? null : from,
+    isMint,
+    toToken: tokenAddress,
+    amountOut,
+    blockNumber,
+    minedAt,
+  };
 }
 
 function sumEtherPayouts(payouts, blockNumber) {

@@ -69,19 +69,16 @@ export function formatAmountInput(amount, decimals) {
 }
 
 /**
- * Returns the field text after an edit. A typed comma is the decimal key of the user's keypad. Pasted text is
- * rewritten if it parses, and otherwise kept, so that validation can name the cause.
+ * Returns the field text after an edit. A typed comma is the decimal key of the user's keypad. Pasted text loses its
+ * digit grouping if it parses, and is otherwise kept, so that validation can name the cause.
  */
 export function normalizeAmountInput(text, previousText, decimals) {
-  if (isSingleInsertion(text, previousText)) {
-    return previousText.includes(',') ? text : text.replace(',', '.');
+  const isTyped = isSingleInsertion(text, previousText);
+  if (UNGROUPED_PATTERN.test(text)) {
+    return AMBIGUOUS_PATTERN.test(text) && !isTyped ? text : text.replace(',', '.');
   }
-  const isDeletion = previousText.startsWith(text) || isSingleInsertion(previousText, text);
   const { amount } = validateAmount(text, { decimals });
-  if (isDeletion || amount === null) {
-    return text === ',' ? '.' : text;
-  }
-  return formatAmountInput(amount, decimals);
+  return isTyped || amount === null ? text : formatAmountInput(amount, decimals);
 }
 
 function isSingleInsertion(text, previousText) {

@@ -75,6 +75,10 @@ describe('normalizeAmountInput', () => {
     expect(normalizeAmountInput('9,876', '', 6)).toBe('9,876');
   });
 
+  test('keeps the zero when two keys arrive in one change', () => {
+    expect(normalizeAmountInput('1,0', '1', 6)).toBe('1.0');
+  });
+
   test('keeps the trailing zero that a backspace exposes', () => {
     expect(normalizeAmountInput('1.0', '1.05', 6)).toBe('1.0');
   });

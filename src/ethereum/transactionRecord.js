@@ -38,9 +38,9 @@ export function isUnsettled(transaction) {
   return transaction.status === 'pending' || transaction.status === 'dropped';
 }
 
-/** Whether a new transaction must take another nonce. A dropped or rejected record releases its nonce. */
+/** Whether the record reserves its nonce. A dropped or rejected one does not, and the node counts a final one. */
 export function isHoldingNonce(transaction) {
-  return transaction.status === 'pending' || transaction.nonceUsedAt !== null;
+  return transaction.status === 'pending' || (transaction.nonceUsedAt !== null && !transaction.isFinal);
 }
 
 /**

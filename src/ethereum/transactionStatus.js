@@ -1,9 +1,13 @@
 import { ETHER_ADDRESS } from './catalog';
-import { getAttemptFields, getCurrentAttempt, UNMINED_FIELDS } from './transactionRecord';
+import { getAttemptFields, getCurrentAttempt, isUnsettled, UNMINED_FIELDS } from './transactionRecord';
+
+const HOUR_MS = 3_600_000;
 
 export const DROP_TIMEOUT_MS = 30 * 60_000;
 // Behind a load balancer, the node that reports a used nonce can be a block ahead of the one asked for the receipt.
 export const NODE_LAG_TOLERANCE_MS = 15_000;
+// Nodes prune old receipts: reth with --full after 33 hours, geth after 326 days.
+export const RECEIPT_RETENTION_MS = 24 * HOUR_MS;
 
 /**
  * Returns the changes to a record that follow from the node's answers.
@@ -12,14 +16,19 @@ export const NODE_LAG_TOLERANCE_MS = 15_000;
  * transaction mined between the two reads would appear to have lost its nonce.
  */
 export function resolveStatus(transaction, { nonces, lookups, now }) {
+  // Rounded, so that polling a dropped record does not rewrite the stored history.
+  const checkedAt = now - (now % HOUR_MS);
   const minedLookup = lookups.find(lookup => lookup.receipt);
   if (minedLookup) {
-    return { ...resolveMined(transaction, minedLookup), lastSeenAt: now, nonceUsedAt: now };
+    return { ...resolveMined(transaction, minedLookup), lastSeenAt: now, nonceUsedAt: now, checkedAt };
   }
   if (nonces.latest > transaction.nonce) {
     return resolveUsedNonce(transaction, (nonces.finalized ?? 0) > transaction.nonce, now);
   }
+  return { ...resolveUnusedNonce(transaction, lookups, now), checkedAt };
+}
 
+function resolveUnusedNonce(transaction, lookups, now) {
   const currentAttempt = getCurrentAttempt(transaction);
   const changes = {
     ...UNMINED_FIELDS,
@@ -35,13 +44,20 @@ export function resolveStatus(transaction, { nonces, lookups, now }) {
   return { ...changes, status: now - transaction.lastSeenAt >= DROP_TIMEOUT_MS ? 'dropped' : 'pending' };
 }
 
+/** The nonce is used, and the node has no receipt for any attempt. */
 function resolveUsedNonce(transaction, isFinal, now) {
   const nonceUsedAt = transaction.nonceUsedAt ?? now;
+  if (transaction.failureReason === 'rejected') {
+    return { nonceUsedAt, isFinal };
+  }
+  const mayBePruned = now - transaction.checkedAt > RECEIPT_RETENTION_MS;
+  if (isFinal && mayBePruned) {
+    return { status: isUnsettled(transaction) ? 'unknown' : transaction.status, nonceUsedAt, isFinal };
+  }
   if (!isFinal && now - nonceUsedAt < NODE_LAG_TOLERANCE_MS) {
     return { nonceUsedAt };
   }
-  const failureReason = getCurrentAttempt(transaction) ? 'replaced' : 'rejected';
-  return { ...UNMINED_FIELDS, status: 'failed', failureReason, nonceUsedAt, isFinal };
+  return { ...UNMINED_FIELDS, status: 'failed', failureReason: 'replaced', nonceUsedAt, isFinal };
 }
 
 function resolveMined(transaction, { hash, status, receipt }) {

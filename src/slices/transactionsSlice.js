@@ -4,7 +4,7 @@ import { selectActiveWallet, walletRemoved } from './walletsSlice';
 
 /**
  * The transactions signed on this device, oldest first. A record holds one nonce and every attempt signed for it.
- * `lastSeenAt`, `lastBroadcastAt` and `nonceUsedAt` are device times in milliseconds. Tracking ends at `isFinal`.
+ * Tracking ends at `isFinal`. `createdAt` and `minedAt` are ISO strings; the other times are in Unix milliseconds.
  */
 export const transactionsSlice = createSlice({
   name: 'transactions',
@@ -21,6 +21,7 @@ export const transactionsSlice = createSlice({
         attempts: [...transaction.attempts.filter(other => other.hash !== attempt.hash), attempt],
         lastSeenAt: signedAt,
         lastBroadcastAt: signedAt,
+        checkedAt: signedAt,
       });
     },
     /** `previousState` is the record's status and `lastSeenAt` before the attempt, or undefined for a first attempt. */

@@ -16,12 +16,15 @@ export const transfersSlice = createSlice({
     },
     /** Replaces the transfers from `fromBlock` on, which drops those that a reorganization removed. */
     transfersReceived(state, { payload: { walletId, fromBlock, transfers, nextFromBlock, trackedSince } }) {
+      const subscription = state.subscriptionByWalletId[walletId];
       const cachedTransfers = state.itemsByWalletId[walletId] ?? [];
+      // After a subscription expires, the server starts again without the transfers that it had recorded.
+      const isRestarted = subscription.trackedSince !== trackedSince;
       if (transfers.length > 0 || cachedTransfers.at(-1)?.blockNumber >= fromBlock) {
-        const earlierTransfers = cachedTransfers.filter(transfer => transfer.blockNumber < fromBlock);
-        state.itemsByWalletId[walletId] = [...earlierTransfers, ...transfers];
+        const keptTransfers = cachedTransfers.filter(transfer => isRestarted || transfer.blockNumber < fromBlock);
+        state.itemsByWalletId[walletId] = [...keptTransfers, ...transfers];
       }
-      Object.assign(state.subscriptionByWalletId[walletId], { nextFromBlock, trackedSince });
+      Object.assign(subscription, { nextFromBlock, trackedSince });
       delete state.errorByWalletId[walletId];
     },
     transfersFailed(state, { payload: { walletId, message } }) {

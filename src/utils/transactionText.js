@@ -9,7 +9,7 @@ const FAILURE_DESCRIPTIONS = {
   no_transfer: 'The token refused the transfer, so nothing was sent. Only the network fee was spent.',
   payout_failed: 'The payout didn’t go through. Your code wasn’t used up, so you can redeem it again.',
   rejected: 'This transaction never reached the network. Nothing was spent.',
-  replaced: 'Another transaction from this wallet took its place. This one spent nothing.',
+  replaced: 'Another transaction from this wallet took its place. Check your balance before you send it again.',
 };
 
 const REVERT_DESCRIPTIONS = {
@@ -83,10 +83,13 @@ export function describeIntent(intent) {
   return descriptions[kind];
 }
 
-/** Explains a record whose status is failed or dropped. */
+/** Explains a record whose status is failed, dropped or unknown. */
 export function describeFailure({ status, failureReason, revertCode }) {
   if (status === 'dropped') {
     return 'The network hasn’t seen this transaction for 30 minutes. It can still go through until it is replaced.';
+  }
+  if (status === 'unknown') {
+    return 'Koban was closed for too long to look up the result. Check the block explorer before you send it again.';
   }
   if (failureReason !== 'reverted') {
     return FAILURE_DESCRIPTIONS[failureReason];

@@ -19,8 +19,19 @@ function createRecord({ ageHours, input, output, ...fields }) {
   const hash = hashText(input);
   const createdAtMs = Date.now() - ageHours * HOUR_MS;
   return {
-    ...{ id: hash, hash, nonce: -1, attempts: [], isFinal: true, status: 'confirmed', to: CONTRACTS.swapRouter02 },
-    ...{ fromToken, amountIn, toToken, amountOut, feeWei: '280512000000000', blockNumber: 26_801_442 },
+    id: hash,
+    hash,
+    nonce: 0,
+    attempts: [],
+    isFinal: true,
+    status: 'confirmed',
+    to: CONTRACTS.swapRouter02,
+    fromToken,
+    amountIn,
+    toToken,
+    amountOut,
+    feeWei: '280512000000000',
+    blockNumber: 26_801_442,
     createdAt: new Date(createdAtMs).toISOString(),
     minedAt: new Date(createdAtMs + 15_000).toISOString(),
     ...fields,
@@ -44,11 +55,43 @@ function loadHistory(page) {
     { ageHours: 1, kind: 'swap', input: '1.5 ETH', output: '4416.02 USDC' },
   ].map(createRecord);
 
-  return page.evaluate(history => {
-    const { store } = window.koban;
-    const items = history.map(record => ({ ...record, walletId: store.getState().wallets.activeWalletId }));
-    store.dispatch({ type: 'persistence/stateRestored', payload: { transactions: { items } } });
-  }, records);
+  const time = new Date(Date.now() - 2 * HOUR_MS).toISOString();
+  const [usdc, link] = [getTokenBySymbol('USDC').address, getTokenBySymbol('LINK').address];
+  const redemption = {
+    id: 1,
+    kind: 'gift',
+    codeSuffix: '7Q2K',
+    status: 'paid',
+    tokenAddress: usdc,
+    amount: '25000000',
+    txHash: hashText('payout'),
+    createdAt: time,
+  };
+  const order = {
+    id: 1,
+    status: 'filled',
+    srcToken: usdc,
+    dstToken: link,
+    srcAmount: '243000000',
+    dstAmount: parseUnits('17').toString(),
+    fillTx: hashText('fill'),
+    fillBlockNumber: 26_801_100,
+    filledAt: time,
+  };
+
+  return page.evaluate(
+    history => {
+      const { store } = window.koban;
+      const [{ id: walletId, address }] = store.getState().wallets.items;
+      const payload = {
+        transactions: { items: history.records.map(record => ({ ...record, walletId })) },
+        redemptions: { items: [{ ...history.redemption, address }] },
+        orders: { items: [{ ...history.order, maker: address }] },
+      };
+      store.dispatch({ type: 'persistence/stateRestored', payload });
+    },
+    { records, redemption, order },
+  );
 }
 
 test('Activity and Transaction detail', async ({ app, chain, context, page, capture, captureVariants }) => {
@@ -76,10 +119,16 @@ test('Activity and Transaction detail', async ({ app, chain, context, page, capt
   await app.openTab('Activity');
   await captureVariants('activity');
 
-  const details = { 'detail-swap': '+4,416.02 USDC', 'detail-failed': 'Failed', 'detail-received': '+18.00 LINK' };
+  const details = {
+    'detail-swap': '+4,416.02 USDC',
+    'detail-failed': 'Failed',
+    'detail-fill': 'Limit order filled',
+    'detail-gift': 'Gift card redeemed',
+    'detail-received': '+18.00 LINK',
+  };
   for (const [name, rowText] of Object.entries(details)) {
     await getVisibleText(page, rowText).click();
-    await captureVariants(name);
+    await capture(name);
     await getButton(page, 'Back').click();
   }
 

@@ -58,6 +58,16 @@ test('Send without ether', async ({ app, page, capture }) => {
   await capture('send-no-ether');
 });
 
+test('Send with a long amount', async ({ app, page, captureVariants }) => {
+  await app.openWithWallet({ balances: { ETH: '1', SHIB: '123456789012.123456789012345678' } });
+  await fillSendForm(page, { recipient: RECIPIENT, symbol: 'SHIB', amount: 'Max' });
+  await expect(getButton(page, 'Review')).toBeEnabled();
+  await captureVariants('send-long-amount');
+  await getButton(page, 'Review').click();
+  await expect(getButton(page, 'Send now')).toBeEnabled();
+  await captureVariants('review-long-amount');
+});
+
 test('Send with a high fee', async ({ app, page, captureVariants }) => {
   const caps = { maxFeePerGas: '900000000000', maxPriorityFeePerGas: '40000000000' };
   const json = { blockNumber: 1, baseFeePerGas: '430000000000', slow: caps, normal: caps, fast: caps };
@@ -106,5 +116,6 @@ test('Address book', async ({ app, page, capture, captureVariants }) => {
     await getButton(page, 'Save').click();
     await expect(getVisibleText(page, name)).toBeVisible();
   }
+  await expect(page.getByText('Address saved')).not.toBeInViewport();
   await captureVariants('address-book');
 });

@@ -79,7 +79,7 @@ export function ActivityScreen() {
         <EmptyActivity filter={filter} isRetrying={refresh.isRunning} onRetry={refresh.run} />
       ) : (
         <FlashList
-          key={filter}
+          key={`${wallet.id}:${filter}`}
           data={items}
           keyExtractor={item => item.id}
           getItemType={item => (item.kind === 'day' ? 'heading' : 'row')}

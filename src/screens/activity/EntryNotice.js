@@ -20,7 +20,7 @@ export function EntryNotice({ entry }) {
       </Notice>
     );
   }
-  if (entry.status === 'failed' || entry.status === 'dropped') {
+  if (entry.status !== 'pending' && entry.status !== 'confirmed') {
     return <Notice tone={getEntryBadge(entry).tone}>{describeFailure(entry)}</Notice>;
   }
   return null;

@@ -16,14 +16,7 @@ export function EntrySummary({ entry }) {
   const styles = useStyles();
   const addressNames = useSelector(selectAddressNames);
   const tokenAddresses = [entry.fromToken, entry.toToken].filter(Boolean);
-
-  function getCaption() {
-    if (!isExchange(entry)) {
-      return getEntrySubtitle(entry, addressNames);
-    }
-    const amountIn = formatAmountWithSymbol(entry.amountIn, entry.fromToken);
-    return entry.status === 'confirmed' ? `for ${amountIn}` : `quoted for ${amountIn}`;
-  }
+  const { headline, caption } = getSummaryText(entry, addressNames);
 
   return (
     <View style={styles.summary}>
@@ -34,15 +27,25 @@ export function EntrySummary({ entry }) {
           </View>
         ))}
       </View>
-      <AmountHeadline color={entry.status === 'failed' ? 'textSecondary' : 'text'}>
-        {getEntryAmount(entry).text}
-      </AmountHeadline>
+      <AmountHeadline color={entry.status === 'failed' ? 'textSecondary' : 'text'}>{headline}</AmountHeadline>
       <Text color="textSecondary" align="center">
-        {getCaption()}
+        {caption}
       </Text>
       <Badge {...getEntryBadge(entry)} />
     </View>
   );
+}
+
+function getSummaryText(entry, addressNames) {
+  const { text } = getEntryAmount(entry);
+  if (!isExchange(entry)) {
+    return { headline: text, caption: getEntrySubtitle(entry, addressNames) };
+  }
+  const input = formatAmountWithSymbol(entry.amountIn, entry.fromToken);
+  // Until an exchange confirms, its output is only a quote.
+  return entry.status === 'confirmed'
+    ? { headline: text, caption: `for ${input}` }
+    : { headline: input, caption: `for about ${text}` };
 }
 
 const useStyles = createThemedStyles(colors => ({

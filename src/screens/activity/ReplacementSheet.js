@@ -1,10 +1,7 @@
 import { useSelector } from 'react-redux';
 import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
 import { FooterNote } from '../../components/FooterNote';
-import { NetworkFeeRow } from '../../components/NetworkFeeRow';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Sheet } from '../../components/Sheet';
@@ -13,7 +10,7 @@ import { showToast } from '../../components/Toast';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import { selectIsReplaceable, selectTransaction } from '../../slices/transactionsSlice';
 import { getErrorMessage } from '../../utils/errors';
-import { describeIntent, formatExactAmountWithSymbol } from '../../utils/transactionText';
+import { ReplacementFigures } from './ReplacementFigures';
 import { useReplacement } from './useReplacement';
 
 const MODE_TEXTS = {
@@ -25,8 +22,7 @@ const MODE_TEXTS = {
   },
   cancel: {
     title: 'Cancel transaction',
-    explanation:
-      'Koban sends an empty transaction with a higher fee to take its place. The original can still confirm first.',
+    explanation: 'Koban sends an empty transaction to take its place. The original can still confirm first.',
     confirmLabel: 'Confirm cancellation',
     confirmation: 'Cancellation sent',
   },
@@ -59,31 +55,6 @@ export function ReplacementSheet({ replacement, onClose }) {
     return request ? <ActionError error={submission.error} /> : <FooterNote>Estimating the network fee…</FooterNote>;
   }
 
-  function renderFigures() {
-    const intent = request && mode === 'speedUp' ? request.intent : transaction;
-    const formatOutput = amount => formatExactAmountWithSymbol(amount, intent.toToken);
-    return (
-      <>
-        {intent.amountIn !== transaction.amountIn && (
-          <Notice title="The amount is lower.">You sent your whole balance, so the higher fee comes out of it.</Notice>
-        )}
-        {request?.requotedAt && <Notice title="New quote.">The original one is out of date.</Notice>}
-        <Card>
-          <DetailRow label="Transaction" value={describeIntent(intent)} />
-          {intent.kind === 'send' && <DetailRow label="To" value={intent.to} />}
-          {request?.requotedAt && (
-            <>
-              <DetailRow label="You receive about" value={formatOutput(intent.amountOut)} />
-              <DetailRow label="Minimum received" value={formatOutput(intent.minAmountOut)} />
-            </>
-          )}
-          <NetworkFeeRow label="Previous fee" feeWei={transaction.feeWei} />
-          <NetworkFeeRow label="New fee" feeWei={request?.feeWei} />
-        </Card>
-      </>
-    );
-  }
-
   const footer = (
     <>
       {renderStatus()}
@@ -105,7 +76,7 @@ export function ReplacementSheet({ replacement, onClose }) {
       onHide={submission.clearError}
     >
       <Text color="textSecondary">{texts.explanation}</Text>
-      {transaction && renderFigures()}
+      {transaction && <ReplacementFigures transaction={transaction} request={request} mode={mode} />}
     </Sheet>
   );
 }

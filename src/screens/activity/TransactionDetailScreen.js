@@ -37,6 +37,7 @@ export function TransactionDetailScreen({ navigation, route }) {
     );
   }
 
+  const isTransfer = entry.kind === 'send' || entry.kind === 'receive';
   const isSignedHere = entry.nonce !== undefined;
   const footer = hash && (
     <>
@@ -46,11 +47,11 @@ export function TransactionDetailScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={<ScreenHeader title={getEntryName(entry)} />} footer={footer}>
+    <Screen header={<ScreenHeader title={isTransfer ? 'Transfer' : getEntryName(entry)} />} footer={footer}>
       {entry.status === 'pending' && <OfflineBanner message="The status will update when you reconnect." />}
       <EntrySummary entry={entry} />
       <EntryNotice entry={entry} />
-      {isSignedHere && <EntryProgress entry={entry} />}
+      {isSignedHere && entry.status !== 'unknown' && <EntryProgress entry={entry} />}
       <EntryFacts entry={entry} />
       {entry.kind === 'send' && entry.status === 'confirmed' && <SaveRecipientButton address={entry.to} />}
     </Screen>

@@ -5,7 +5,7 @@ import { formatAmountWithSymbol, isRevocation, isUnlimitedApproval } from '../..
 
 const TITLES = {
   send: { name: 'Send', pending: 'Sending', confirmed: 'Sent' },
-  receive: { name: 'Received' },
+  receive: { name: 'Receive', confirmed: 'Received' },
   swap: { name: 'Swap', pending: 'Swapping', confirmed: 'Swapped' },
   wrap: { name: 'Wrap', pending: 'Wrapping', confirmed: 'Wrapped' },
   unwrap: { name: 'Unwrap', pending: 'Unwrapping', confirmed: 'Unwrapped' },
@@ -24,6 +24,7 @@ const BADGES = {
   dropped: { label: 'Dropped', tone: 'negative' },
   failed: { label: 'Failed', tone: 'negative' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
+  unknown: { label: 'Result unknown', tone: 'neutral' },
   replaced: { label: 'Replaced', tone: 'neutral' },
 };
 
@@ -49,6 +50,7 @@ export function getEntrySubtitle(entry, addressNames) {
     case 'send':
       return `To ${getName(entry.to)}`;
     case 'receive':
+      if (entry.isMint) return 'Newly issued';
       return entry.from ? `From ${getName(entry.from)}` : 'From an unknown sender';
     case 'approve':
       return entry.to === CONTRACTS.swapRouter02 ? 'For swaps' : 'For limit orders';

@@ -27,7 +27,7 @@ export function PasteAddressForm({ isDenied, error, onEdit, onSubmit, onOpenSett
         <StateView
           art={<CameraArt />}
           title="Camera access is off"
-          message="Allow the camera in Settings to scan QR codes."
+          message="Allow it in Settings to scan QR codes."
           action={{ label: 'Open Settings', variant: 'secondary', onPress: onOpenSettings }}
         />
       ) : (

@@ -25,6 +25,9 @@ export function ReceiveScreen() {
   const { share } = useServices().platform;
   const copyText = useCopy();
   const wallet = useSelector(selectActiveWallet);
+  if (!wallet) {
+    return null;
+  }
 
   function shareAddress() {
     share

@@ -36,14 +36,14 @@ export function RecipientField({ value, recipient, error, onChangeText }) {
         aria-label="Recipient address"
         value={value}
         error={isStillTyping ? null : error}
-        hint={name}
+        hint={name && `Sending to ${name}`}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         right={
           <IconButton
             icon={ScanLine}
-            label="Scan QR code"
+            label="Scan a QR code"
             onPress={() => navigation.navigate(Routes.SCANNER)}
             style={styles.scanButton}
           />

@@ -18,7 +18,10 @@ export function useSendEstimate({ token, recipient, amount, isMax, speed }, { de
     () => dispatch(estimateSend(createSendIntent({ token, recipient, amount, isMax }))),
     [dispatch, token, recipient, amount, isMax],
   );
-  const estimate = usePolledResource(loadEstimate, { debounceMs, isPaused: isPaused || isOffline || !isFocused });
+  const estimate = usePolledResource(loadEstimate, {
+    debounceMs,
+    isPaused: isPaused || isOffline || !isFocused || !recipient,
+  });
   const request = captureResult(() => estimate.data && buildRequest(estimate.data, speed));
 
   return {

@@ -1,3 +1,4 @@
+/* eslint-env jest */
 const CHART_INTERVAL_SECONDS = 1800;
 const DAY_SECONDS = 86_400;
 

@@ -10,6 +10,7 @@ from koban.markets.intervals import DAY_SECONDS, get_timestamp
 from koban.node.client import open_node
 from koban.node.errors import NodeError
 from koban.settings import DatabaseSettings, NodeSettings
+from koban.startup import check_chain_id, check_migrations
 
 # A year plus the weekly candles' warm-up, beyond which no candle is retained.
 MAX_BACKFILL_DAYS = 800
@@ -31,10 +32,13 @@ def backfill(
 async def _backfill_with_progress(days: int) -> None:
     now = get_timestamp()
     total_seconds = days * DAY_SECONDS
+    node_settings = NodeSettings()
     async with (
         open_database(DatabaseSettings().database_url) as session_factory,
-        open_node(NodeSettings().node_url) as node,
+        open_node(node_settings.node_url) as node,
     ):
+        await check_migrations(session_factory)
+        await check_chain_id(node, node_settings.chain_id)
         with Progress(speed_estimate_period=3_600) as progress:
             task_id = progress.add_task("Backfilling", total=total_seconds)
             async for first_timestamp in backfill_candles(node, session_factory, now - total_seconds):

@@ -4,12 +4,10 @@ from collections.abc import Mapping
 from typing import NamedTuple
 
 from koban.catalog.abi import ContractFunction
-from koban.catalog.contracts import FEEDS
+from koban.catalog.contracts import FEED_DECIMALS, FEEDS
 from koban.markets.intervals import DAY_SECONDS
 from koban.node.client import NodeClient
 from koban.node.types import Block, Call
-
-FEED_DECIMALS = 8
 
 # A forex feed may publish nothing over a weekend with a holiday.
 MAX_ROUND_AGE_SECONDS = 4 * DAY_SECONDS

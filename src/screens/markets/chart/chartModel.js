@@ -16,38 +16,34 @@ const MIN_RELATIVE_SPAN = 0.001;
  * @property {(number | null)[]} [baseValues] The other edge of bars, wicks or an area; by default the pane's bottom.
  */
 
-/** Returns a rising and a falling layer, each spanning from `getBaseValue(candle)` to `getValue(candle)`. */
-function createDirectionalLayers(candles, style, getValue, getBaseValue) {
-  return [true, false].map(isRising => ({
-    ...style,
-    color: isRising ? 'chartUp' : 'chartDown',
-    values: candles.map(candle => (candle.close >= candle.open === isRising ? getValue(candle) : null)),
-    baseValues: candles.map(getBaseValue),
-  }));
+/** Splits `layer` into one layer for the rising candles and one for the falling candles. */
+function splitByDirection(candles, layer) {
+  const isRising = index => candles[index].close >= candles[index].open;
+  return [
+    { ...layer, color: 'chartUp', values: layer.values.map((value, index) => (isRising(index) ? value : null)) },
+    { ...layer, color: 'chartDown', values: layer.values.map((value, index) => (isRising(index) ? null : value)) },
+  ];
 }
 
 function createPriceLayers(candles, type) {
+  const [opens, highs, lows, closes] = ['open', 'high', 'low', 'close'].map(field =>
+    candles.map(candle => candle[field]),
+  );
   if (type === 'line') {
-    const values = candles.map(candle => candle.close);
     return [
-      { shape: 'area', color: 'accent', opacity: 0.14, values },
-      { shape: 'line', color: 'text', strokeWidth: 1.8, values },
+      { shape: 'area', color: 'accent', opacity: 0.14, values: closes },
+      { shape: 'line', color: 'text', strokeWidth: 1.8, values: closes },
     ];
   }
   return [
-    ...createDirectionalLayers(
-      candles,
-      { shape: 'wicks' },
-      ({ high }) => high,
-      ({ low }) => low,
-    ),
-    ...createDirectionalLayers(
-      candles,
-      { shape: 'bars' },
-      ({ close }) => close,
-      ({ open }) => open,
-    ),
+    ...splitByDirection(candles, { shape: 'wicks', values: highs, baseValues: lows }),
+    ...splitByDirection(candles, { shape: 'bars', values: closes, baseValues: opens }),
   ];
+}
+
+function createVolumeLayers(candles) {
+  const values = candles.map(candle => candle.volume || null);
+  return splitByDirection(candles, { shape: 'bars', opacity: 0.3, values, baseValues: candles.map(() => 0) });
 }
 
 /** Returns a function that spreads one value per candle over one slot per period, leaving null in the gaps. */
@@ -87,14 +83,7 @@ function createPanes(candles, type, indicatorIds, mapToSlots) {
     paddingBottom: 0,
     minSpan: Number.EPSILON,
     ticks: [],
-    layers: mapLayers(
-      createDirectionalLayers(
-        candles,
-        { shape: 'bars', opacity: 0.3 },
-        ({ volume }) => volume || null,
-        () => 0,
-      ),
-    ),
+    layers: mapLayers(createVolumeLayers(candles)),
     legends: [],
   };
 
@@ -120,11 +109,12 @@ function createPanes(candles, type, indicatorIds, mapToSlots) {
  * slot per interval, so a period without a candle stays empty.
  */
 export function createChartModel(chart, type, indicatorIds) {
-  const { candles, intervalSeconds, startTime } = chart;
+  const { candles, intervalSeconds, startTime, endTime } = chart;
   const firstTime = Math.min(startTime, candles[0].time);
-  const endTime = Math.max(chart.endTime, candles.at(-1).time);
-  const countSlotsSince = time => Math.floor((endTime - time) / intervalSeconds) + 1;
-  const mapToSlots = createSlotMapper(chart, firstTime, countSlotsSince(firstTime));
+  const countSlots = (fromTime, toTime) => Math.floor((toTime - fromTime) / intervalSeconds) + 1;
+  // A tick can have opened a candle after `endTime`.
+  const slotCount = countSlots(firstTime, Math.max(endTime, candles.at(-1).time));
+  const mapToSlots = createSlotMapper(chart, firstTime, slotCount);
 
   let height = 0;
   const panes = createPanes(candles, type, indicatorIds, mapToSlots).map(pane => {
@@ -134,12 +124,7 @@ export function createChartModel(chart, type, indicatorIds) {
   });
 
   return {
-    timeline: {
-      firstTime,
-      intervalSeconds,
-      slotCount: countSlotsSince(firstTime),
-      rangeSlotCount: countSlotsSince(startTime),
-    },
+    timeline: { firstTime, intervalSeconds, slotCount, rangeSlotCount: countSlots(startTime, endTime) },
     slots: mapToSlots(candles),
     lastPrice: candles.at(-1).close,
     panes,

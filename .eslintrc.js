@@ -29,6 +29,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
+  globals: { performance: 'readonly' },
   ignorePatterns: ['android/', 'ios/', 'server/', '/screenshots/', 'test-results/', 'build/', '*.d.ts'],
   rules: {
     curly: ['error', 'multi-line'],

@@ -1,7 +1,7 @@
-function createReleaseCheckPlugin(api) {
-  if (api.env('production')) {
-    require('./buildEnvironment').validateReleaseEnvironment(process.env);
-  }
+const INLINE_ENVIRONMENT_PLUGIN = 'transform-inline-environment-variables';
+
+function createReleaseCheckPlugin() {
+  require('./buildEnvironment').validateReleaseEnvironment(process.env);
   return { name: 'release-check' };
 }
 
@@ -11,7 +11,10 @@ module.exports = {
   overrides: [
     {
       test: filename => filename === require.resolve('./index.js'),
-      plugins: [createReleaseCheckPlugin, 'transform-inline-environment-variables'],
+      env: {
+        development: { plugins: [INLINE_ENVIRONMENT_PLUGIN] },
+        production: { plugins: [createReleaseCheckPlugin, INLINE_ENVIRONMENT_PLUGIN] },
+      },
     },
   ],
 };

@@ -1,3 +1,4 @@
+/* eslint-env jest */
 import nodeCrypto from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { id as hashText } from 'ethers';

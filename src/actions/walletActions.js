@@ -1,11 +1,4 @@
-import {
-  selectHasPin,
-  selectWalletById,
-  selectWallets,
-  walletAdded,
-  walletRemoved,
-  walletUpdated,
-} from '../slices/walletsSlice';
+import { selectWalletById, selectWallets, walletAdded, walletRemoved, walletUpdated } from '../slices/walletsSlice';
 import { createWalletName, parseWalletName } from '../wallet/walletName';
 import { getWalletId } from '../wallet/walletRecords';
 import { refreshBiometricsStatus } from './lockActions';
@@ -55,7 +48,8 @@ export function removeWallet(walletId) {
   return async (dispatch, getState, { vault }) => {
     await vault.removeWallet(walletId);
     dispatch(walletRemoved(walletId));
-    if (!selectHasPin(getState())) {
+    const remainingWallets = await vault.listWallets();
+    if (remainingWallets.length === 0) {
       await vault.wipeRecords();
       await dispatch(refreshBiometricsStatus());
     }

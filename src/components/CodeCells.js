@@ -69,5 +69,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   disabledCell: { opacity: 0.5 },
   digit: { fontFamily: fonts.semibold, fontSize: 22, color: colors.text },
-  dot: { fontFamily: fonts.bold, fontSize: 34, color: colors.text },
+  dot: { fontFamily: fonts.bold, fontSize: 34, marginTop: -3, color: colors.text },
 }));

@@ -45,7 +45,7 @@ function parseJson(text) {
     // trim() also removes a byte order mark.
     return JSON.parse(text.trim(), lowercaseKeys);
   } catch {
-    throw new AppError('invalid_json', 'This isn’t a keystore file. A keystore is JSON text, saved as UTF-8.');
+    throw new AppError('invalid_json', 'This file isn’t valid UTF-8 JSON. Choose the keystore as its wallet saved it.');
   }
 }
 

@@ -58,6 +58,10 @@ export function createRecordStore(secureStorage) {
     const key = `koban.vault.${name}.${revision}`;
     const text = JSON.stringify({ version: FORMAT_VERSION, ...fields });
 
+    // A locked iPhone may omit items from the listing, and the write below would then replace one.
+    if ((await secureStorage.getItem(key)) !== null) {
+      throw new Error(`Revision ${revision} exists but is missing from the keychain's listing`);
+    }
     try {
       await secureStorage.setItem(key, text);
       if ((await secureStorage.getItem(key)) !== text) {
@@ -67,7 +71,8 @@ export function createRecordStore(secureStorage) {
       await secureStorage.removeItem(key);
       throw error;
     }
-    await removeItems(previousItems);
+    // The new revision is in effect, so a failure here must not report the write as failed. The next write retries.
+    await Promise.allSettled([removeItems(previousItems)]);
   }
 
   async function removeRecord(name) {

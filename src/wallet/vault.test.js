@@ -88,6 +88,22 @@ describe('writes', () => {
     expect(await readSecretWithPin(TEST_PIN)).toEqual(SECRET);
   });
 
+  test('does not overwrite an item that the keychain omits from its listing', async () => {
+    const { getAllKeys } = platform.secureStorage;
+    getAllKeys.mockResolvedValueOnce([...keychainItems.keys()]).mockResolvedValueOnce([]);
+
+    await expect(vault.changePin(dataKey, NEW_PIN)).rejects.toThrow('missing from the keychain');
+    expect(await readSecretWithPin(TEST_PIN)).toEqual(SECRET);
+  });
+
+  test('completes a PIN change when the old record cannot be deleted', async () => {
+    platform.secureStorage.removeItem.mockRejectedValueOnce(new Error('Keychain is unavailable'));
+
+    await vault.changePin(dataKey, NEW_PIN);
+
+    expect(await readSecretWithPin(NEW_PIN)).toEqual(SECRET);
+  });
+
   test('renames a wallet without rewriting its secret', async () => {
     platform.secureStorage.setItem.mockClear();
 

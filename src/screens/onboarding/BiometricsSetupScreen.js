@@ -1,4 +1,3 @@
-import { useSelector } from 'react-redux';
 import { ActionError } from '../../components/ActionError';
 import { ShieldArt } from '../../components/art/ShieldArt';
 import { Button } from '../../components/Button';
@@ -6,14 +5,13 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StateView } from '../../components/StateView';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { selectBiometryType } from '../../slices/lockSlice';
 import { BIOMETRY } from '../unlock/biometry';
 import { useOnboarding } from './OnboardingContext';
 import { StepIndicator } from './StepIndicator';
 import { useSaveWallet } from './useSaveWallet';
 
-export function BiometricsSetupScreen() {
-  const { name, icon } = BIOMETRY[useSelector(selectBiometryType)];
+export function BiometricsSetupScreen({ route }) {
+  const { name, icon } = BIOMETRY[route.params.biometryType];
   const { pin } = useOnboarding();
   const { completePinSetup } = useSaveWallet();
   const setup = useAsyncAction(options => completePinSetup(pin, options));
@@ -42,7 +40,7 @@ export function BiometricsSetupScreen() {
       <StateView
         art={<ShieldArt />}
         title={`Turn on ${name}?`}
-        message="Open Koban and approve payments without typing. Your PIN will still work, so keep it in mind."
+        message="Open Koban and approve payments without typing. Your PIN will still work."
       />
     </Screen>
   );

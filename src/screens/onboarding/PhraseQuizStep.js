@@ -48,7 +48,7 @@ export function PhraseQuizStep({ phrase, header, onPass, children }) {
         </>
       }
     >
-      <Heading title="Check your backup" description="Look at what you wrote down, and pick these 3 words." />
+      <Heading title="Check your backup" description="Pick these 3 words from what you wrote down." />
       {questions.map(({ position, choices }) => (
         <QuizQuestion
           key={position}

@@ -16,7 +16,7 @@ export function PinSetupScreen({ navigation }) {
   async function handleSubmit(pin) {
     if (biometryType) {
       setPin(pin);
-      navigation.replace(Routes.BIOMETRICS_SETUP);
+      navigation.replace(Routes.BIOMETRICS_SETUP, { biometryType });
     } else {
       await completePinSetup(pin, { shouldEnableBiometrics: false });
     }

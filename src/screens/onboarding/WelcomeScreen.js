@@ -16,7 +16,7 @@ const FIRST_WALLET_TEXT = {
 };
 const ANOTHER_WALLET_TEXT = {
   title: 'Add a wallet',
-  description: 'Keep savings apart from trading, or bring in a wallet you already have. One PIN unlocks them all.',
+  description: 'Keep savings apart from trading, or bring in a wallet you already have.',
 };
 
 export function WelcomeScreen({ navigation }) {

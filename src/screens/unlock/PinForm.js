@@ -45,7 +45,11 @@ export function PinForm({ title, description, label, error, note, disabled = fal
 
   return (
     <View style={styles.container}>
-      {height >= MIN_HEIGHT_WITH_LOGO && <Logo height={56} />}
+      {height >= MIN_HEIGHT_WITH_LOGO && (
+        <View style={styles.logo}>
+          <Logo height={56} />
+        </View>
+      )}
       <View style={styles.heading}>
         <Text role="heading" variant="title" align="center">
           {title}
@@ -79,6 +83,7 @@ export function PinForm({ title, description, label, error, note, disabled = fal
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.lg },
+  logo: { marginTop: spacing.md },
   heading: { gap: spacing.sm, marginBottom: spacing.sm },
   footer: { alignSelf: 'stretch' },
   status: { minHeight: 36 },

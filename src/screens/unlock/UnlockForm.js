@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { selectBiometryType, selectIsBiometricsEnabled } from '../../slices/lockSlice';
+import { spacing } from '../../theme/metrics';
 import { getErrorMessage } from '../../utils/errors';
 import { LOCKOUT_FAILURE_COUNT, WIPE_OFFER_FAILURE_COUNT } from '../../wallet/pinLockout';
 import { BIOMETRY } from './biometry';
@@ -68,7 +70,11 @@ export function UnlockForm({ reason, isForeground, onUnlock, onForgotPin }) {
       onSubmit={handleSubmit}
     >
       {lockout.failureCount >= WIPE_OFFER_FAILURE_COUNT && (
-        <Notice title="Can’t get in?" action={{ label: 'Erase and restore', onPress: onForgotPin }}>
+        <Notice
+          title="Can’t get in?"
+          action={{ label: 'Erase and restore', onPress: onForgotPin }}
+          style={styles.wipeOffer}
+        >
           Start over with your recovery phrase.
         </Notice>
       )}
@@ -79,3 +85,7 @@ export function UnlockForm({ reason, isForeground, onUnlock, onForgotPin }) {
     </PinForm>
   );
 }
+
+const styles = StyleSheet.create({
+  wipeOffer: { marginVertical: spacing.md },
+});

@@ -3,6 +3,7 @@ import { BackHandler, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { HEADER_HEIGHT } from '../../theme/metrics';
 import { ForgotPinScreen } from './ForgotPinScreen';
 import { UnlockForm } from './UnlockForm';
 import { useBackButton } from './useBackButton';
@@ -34,5 +35,5 @@ export function UnlockOverlay({ reason, isForeground, onUnlock, onCancel }) {
 
 const useStyles = createThemedStyles(colors => ({
   overlay: { position: 'absolute', inset: 0, backgroundColor: colors.background },
-  emptyHeader: { height: 52 },
+  emptyHeader: { height: HEADER_HEIGHT },
 }));

@@ -50,8 +50,8 @@ export function UnlockProvider({ children }) {
   }, [isLocked, hasPin, cancelPrompt]);
 
   return (
-    <VaultLoader>
-      <View aria-hidden={isCovered} style={styles.content}>
+    <VaultLoader isForeground={isForeground}>
+      <View aria-hidden={isCovered} collapsable={false} style={styles.content}>
         <UnlockContext value={requestDataKey}>{children}</UnlockContext>
       </View>
       {prompt && !isLocked && (

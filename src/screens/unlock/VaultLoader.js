@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { loadVault } from '../../actions/lockActions';
 import { LockArt } from '../../components/art/LockArt';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { selectIsVaultLoaded } from '../../slices/lockSlice';
 import { AppError } from '../../utils/errors';
@@ -12,41 +13,39 @@ const KEYCHAIN_FAILURE_MESSAGE =
   'This phone’s secure storage didn’t answer. Nothing was changed. If it keeps happening, restart your phone.';
 
 /** Renders `children` once the keychain has been read, so that a failed read is never mistaken for "no wallet". */
-export function VaultLoader({ children }) {
+export function VaultLoader({ isForeground, children }) {
   const dispatch = useDispatch();
   const { splash } = useServices().platform;
   const isLoaded = useSelector(selectIsVaultLoaded);
-  const [error, setError] = useState(null);
+  const load = useAsyncAction(() => dispatch(loadVault()));
+  const startLoading = useEffectEvent(load.run);
 
-  const startLoading = useCallback(() => dispatch(loadVault()).catch(setError), [dispatch]);
-
+  // iOS may launch the app for a background fetch while the phone, and so the keychain, is locked.
   useEffect(() => {
-    if (isLoaded || error) {
-      splash.hide();
-    } else {
+    if (isForeground && !isLoaded) {
       startLoading();
     }
-  }, [isLoaded, error, splash, startLoading]);
+  }, [isForeground, isLoaded]);
+
+  useEffect(() => {
+    if (isLoaded || load.error) {
+      splash.hide();
+    }
+  }, [isLoaded, load.error, splash]);
 
   if (isLoaded) {
     return children;
   }
-  return error && <VaultErrorScreen error={error} onRetry={startLoading} />;
-}
-
-function VaultErrorScreen({ error, onRetry }) {
-  const { appState } = useServices().platform;
-
-  // iOS may launch the app for a background fetch while the phone, and so the keychain, is locked.
-  useEffect(() => appState.subscribe(state => state === 'active' && onRetry()), [appState, onRetry]);
-
+  if (!load.error) {
+    return null;
+  }
   return (
     <Screen>
       <StateView
         art={<LockArt />}
         title="Can’t open your wallets"
-        message={error instanceof AppError ? error.message : KEYCHAIN_FAILURE_MESSAGE}
-        action={{ label: 'Retry', onPress: onRetry }}
+        message={load.error instanceof AppError ? load.error.message : KEYCHAIN_FAILURE_MESSAGE}
+        action={{ label: 'Retry', onPress: load.run }}
       />
     </Screen>
   );

@@ -24,12 +24,18 @@ export function useAutoLock() {
   useEffect(() => {
     let backgroundStart = null;
 
+    function lockApp() {
+      if (selectHasPin(store.getState())) {
+        store.dispatch(appLocked());
+      }
+    }
+
     function handleAppState(appState) {
       if (appState !== 'active') {
         backgroundStart ??= readClocks();
       } else if (backgroundStart) {
-        if (isLockDue(backgroundStart) && selectHasPin(store.getState())) {
-          store.dispatch(appLocked());
+        if (isLockDue(backgroundStart)) {
+          lockApp();
         }
         backgroundStart = null;
       }
@@ -37,7 +43,12 @@ export function useAutoLock() {
     }
 
     handleAppState(platform.appState.getCurrent());
-    return platform.appState.subscribe(handleAppState);
+    const unsubscribe = platform.appState.subscribe(handleAppState);
+    return () => {
+      unsubscribe();
+      // Android can destroy the activity and keep the process, whose store the next launch then reuses.
+      lockApp();
+    };
   }, [platform, store]);
 
   return isForeground;

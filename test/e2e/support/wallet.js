@@ -36,4 +36,30 @@ async function importWallet(page, { phrase, privateKey = Wallet.createRandom().p
   return { address: wallet.address, privateKey: wallet.privateKey };
 }
 
-module.exports = { TEST_PIN, choosePin, enterPin, importWallet };
+/** Returns the words of the recovery phrase on screen. */
+async function readPhrase(page) {
+  await expect(page.getByRole('listitem')).toHaveCount(12);
+  const cellTexts = await page.getByRole('listitem').allTextContents();
+  return cellTexts.map(text => text.replace(/^\d+/, ''));
+}
+
+/** Picks the right word of `words` in each question of the backup quiz. */
+async function answerQuiz(page, words) {
+  await expect(page.getByRole('radiogroup')).toHaveCount(3);
+  for (const question of await page.getByRole('radiogroup').all()) {
+    const label = await question.getAttribute('aria-label');
+    const position = Number(label.replace('Word ', ''));
+    await question.getByRole('radio', { name: words[position - 1], exact: true }).click();
+  }
+}
+
+/** Gives the JSON file tab a file named as geth names it. */
+async function chooseKeystoreFile(page, text) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^(Choose file|Change)$/ }).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'UTC--2027-01-09T06-00-00Z--keystore', mimeType: '', buffer: Buffer.from(text) });
+}
+
+module.exports = { TEST_PIN, answerQuiz, chooseKeystoreFile, choosePin, enterPin, importWallet, readPhrase };

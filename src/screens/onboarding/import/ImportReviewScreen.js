@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
 import { ActionError } from '../../../components/ActionError';
 import { WalletArt } from '../../../components/art/WalletArt';
@@ -11,6 +12,7 @@ import { StateView } from '../../../components/StateView';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { navigateToTab, Routes } from '../../../navigation/routes';
 import { selectWalletById, walletSelected } from '../../../slices/walletsSlice';
+import { spacing } from '../../../theme/metrics';
 import { getWalletId } from '../../../wallet/walletRecords';
 import { useOnboarding } from '../OnboardingContext';
 import { useSaveWallet } from '../useSaveWallet';
@@ -66,10 +68,14 @@ export function ImportReviewScreen({ navigation }) {
       }
     >
       <StateView art={<WalletArt />} title={title} message={message}>
-        <Card variant="filled">
+        <Card variant="filled" style={styles.address}>
           <AddressText address={draft.address} align="center" />
         </Card>
       </StateView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  address: { marginHorizontal: -spacing.lg, paddingVertical: spacing.lg },
+});

@@ -50,9 +50,10 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.sm,
     padding: spacing.xl,
     borderRadius: radius.amountCard,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: colors.border,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentSurface,
   },
   chosenFile: {
     marginBottom: spacing.xs,

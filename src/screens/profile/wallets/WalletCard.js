@@ -20,7 +20,7 @@ export function WalletCard({ wallet }) {
       <Text variant="heading" align="center" style={styles.name}>
         {wallet.name}
       </Text>
-      <Text variant="secondary" color="textSecondary">
+      <Text variant="secondary" color="textSecondary" style={styles.source}>
         {SOURCE_LABELS[wallet.source]} on {formatDate(wallet.createdAt)}
       </Text>
       <AddressText address={wallet.address} align="center" />
@@ -30,6 +30,7 @@ export function WalletCard({ wallet }) {
         icon={Copy}
         label="Copy address"
         onPress={() => copy(wallet.address, 'Address copied')}
+        style={styles.copy}
       />
     </Card>
   );
@@ -37,5 +38,7 @@ export function WalletCard({ wallet }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.xs, paddingVertical: 20 },
+  source: { marginBottom: spacing.sm },
+  copy: { marginTop: spacing.sm },
   name: { marginTop: spacing.sm },
 });

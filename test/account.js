@@ -29,3 +29,8 @@ export async function createSignedInServices(options) {
   await signInTestUser(services);
   return services;
 }
+
+export async function dispatchAndWait({ store }, action) {
+  store.dispatch(action);
+  await waitForRequests();
+}

@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { createRefusal, createResponse, NO_CONTENT } from './responses';
 
 export function createAccountState() {
-  return { account: null, session: null, signInCode: null, watchlist: [], notifications: [] };
+  return { account: null, session: null, signInCode: null, watchlist: [], watchlistUpdateId: null, notifications: [] };
 }
 
 export const accountRoutes = {
@@ -54,7 +54,9 @@ export const accountRoutes = {
 
   'GET /watchlist': state => createResponse({ tokenAddresses: state.watchlist }),
 
-  'PUT /watchlist': (state, { body: { tokenAddresses, baseTokenAddresses } }) => {
+  'PUT /watchlist': (state, { body: { updateId, tokenAddresses, baseTokenAddresses } }) => {
+    if (updateId === state.watchlistUpdateId) return createResponse({ tokenAddresses: state.watchlist });
+    state.watchlistUpdateId = updateId;
     const isKept = address =>
       !baseTokenAddresses.includes(address) || (tokenAddresses.includes(address) && state.watchlist.includes(address));
     state.watchlist = [...new Set([...tokenAddresses, ...state.watchlist])].filter(isKept);

@@ -2,11 +2,13 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { selectIsSignedIn, signedIn } from '../slices/accountSlice';
 import { matchEvent, syncRequested } from '../slices/connectionSlice';
 import { vaultWiped } from '../slices/lockSlice';
+import { orderReceived } from '../slices/ordersSlice';
 import { currencyChanged } from '../slices/settingsSlice';
 import { watchlistReordered, watchlistToggled } from '../slices/watchlistSlice';
-import { AppError } from '../utils/errors';
+import { rethrowUnexpectedError } from '../utils/errors';
 import { clearSession, getSessionToken, syncAccount } from './accountActions';
 import { refreshAlerts } from './alertActions';
+import { refreshOrders } from './orderActions';
 import { refreshRedemptions } from './redemptionActions';
 import { syncWatchlist } from './watchlistActions';
 
@@ -18,13 +20,17 @@ export function registerAccountListeners(startListening) {
   registerSync(startListening, syncAccount, [currencyChanged, matchEvent('account', 'sessionRevoked')]);
   registerSync(startListening, syncWatchlist, [watchlistToggled, watchlistReordered, matchEvent('watchlist')]);
   registerSync(startListening, refreshAlerts, [matchEvent('alert')]);
+  registerSync(startListening, refreshOrders, [orderReceived, matchEvent('order')]);
   registerSync(startListening, refreshRedemptions, [matchEvent('redemption')]);
   registerSync(startListening, fetchNotifications, []);
   startListening({ predicate: matchEvent('notification'), effect: deliverNotificationEvents });
   startListening({ actionCreator: vaultWiped, effect: signOutAfterWipe });
 }
 
-/** Dispatches `createThunk()` after each trigger. Runs never overlap, so responses are applied in request order. */
+/**
+ * Dispatches `createThunk()` after each trigger. Runs never overlap, so responses are applied in request order. A failed
+ * request leaves the cache as it is, and the next sync repeats it.
+ */
 function registerSync(startListening, createThunk, triggers) {
   let isRunning = false;
   let isRequested = false;
@@ -45,11 +51,6 @@ function registerSync(startListening, createThunk, triggers) {
       }
     },
   });
-}
-
-/** A failed request leaves the cache as it is, and the next sync repeats it. */
-function rethrowUnexpectedError(error) {
-  if (!(error instanceof AppError)) throw error;
 }
 
 function fetchNotifications() {

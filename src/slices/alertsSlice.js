@@ -25,12 +25,13 @@ export const alertsSlice = createSlice({
   },
   selectors: {
     selectAlerts: state => state.items,
+    selectAlert: (state, alertId) => state.items.find(({ id }) => id === alertId),
     selectAreAlertsLoaded: state => state.isLoaded,
   },
 });
 
 export const { alertsReceived, alertActivated, alertDeleted } = alertsSlice.actions;
-export const { selectAlerts, selectAreAlertsLoaded } = alertsSlice.selectors;
+export const { selectAlerts, selectAlert, selectAreAlertsLoaded } = alertsSlice.selectors;
 
 export const selectActiveAlerts = createSelector([selectAlerts], alerts =>
   alerts.filter(alert => alert.status === 'active'),

@@ -4,11 +4,11 @@ import { getToken } from '../ethereum/catalog';
 
 /**
  * `syncedTokenAddresses` is the list that the server last returned. Its difference from `tokenAddresses` is the set of
- * edits that the server has not seen.
+ * edits that the server has not confirmed. `pendingUpdate` is the request body that it has not answered.
  */
 export const watchlistSlice = createSlice({
   name: 'watchlist',
-  initialState: { tokenAddresses: [], syncedTokenAddresses: [] },
+  initialState: { tokenAddresses: [], syncedTokenAddresses: [], pendingUpdate: null },
   reducers: {
     watchlistToggled(state, { payload: tokenAddress }) {
       if (state.tokenAddresses.includes(tokenAddress)) {
@@ -22,8 +22,12 @@ export const watchlistSlice = createSlice({
       const orderedAddresses = tokenAddresses.filter(address => state.tokenAddresses.includes(address));
       state.tokenAddresses = [...new Set([...orderedAddresses, ...state.tokenAddresses])];
     },
+    watchlistUpdateStarted(state, { payload: update }) {
+      state.pendingUpdate = update;
+    },
     /** Stores the server's answer to `sentTokenAddresses`, keeping edits made while the request was in flight. */
     watchlistSynced(state, { payload: { sentTokenAddresses, tokenAddresses } }) {
+      state.pendingUpdate = null;
       state.syncedTokenAddresses = tokenAddresses;
       if (shallowEqual(state.tokenAddresses, sentTokenAddresses)) {
         // An unchanged list keeps its identity: a new one would interrupt a drag.
@@ -36,15 +40,18 @@ export const watchlistSlice = createSlice({
       state.tokenAddresses = [...new Set([...keptAddresses, ...addedAddresses])];
     },
     watchlistSyncReset(state) {
+      state.pendingUpdate = null;
       state.syncedTokenAddresses = [];
     },
   },
 });
 
-export const { watchlistToggled, watchlistReordered, watchlistSynced, watchlistSyncReset } = watchlistSlice.actions;
+export const { watchlistToggled, watchlistReordered, watchlistUpdateStarted, watchlistSynced, watchlistSyncReset } =
+  watchlistSlice.actions;
 
 export const selectWatchlist = state => state.watchlist.tokenAddresses;
 export const selectSyncedWatchlist = state => state.watchlist.syncedTokenAddresses;
+export const selectPendingWatchlistUpdate = state => state.watchlist.pendingUpdate;
 export const selectIsWatched = (state, tokenAddress) => selectWatchlist(state).includes(tokenAddress);
 
 /** Leaves out tokens that this version's catalog lacks, which another device may have starred. */

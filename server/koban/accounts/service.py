@@ -21,7 +21,7 @@ async def get_or_create_user(session: AsyncSession, auth_id: str, initial_curren
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> None:
-    """Serialize the user's writes until the transaction ends, so that a per-user limit holds under concurrency."""
+    """Exclude the user's other writes and deletion until the transaction ends, so that per-user limits hold."""
     # FOR NO KEY UPDATE, which does not block the worker from inserting rows that reference the user.
     result = await session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
     if result.first() is None:
@@ -29,6 +29,7 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> None:
 
 
 async def update_user(session: AsyncSession, user: User, changes: AccountUpdate) -> None:
+    await lock_user(session, user.id)
     user.sqlmodel_update(changes.model_dump(exclude_none=True, by_alias=False))
     await publish_event(session, user.id, AccountEvent())
 
@@ -41,6 +42,7 @@ async def set_notification_email(session: AsyncSession, settings: Settings, user
     email_address = None if text is None else parse_email_address(text)
     if email_address is not None and compute_auth_id(settings, email_address) != user.auth_id:
         raise ApiError(422, "email_mismatch", "Emails can only go to the address you sign in with.")
+    await lock_user(session, user.id)
     user.notification_email = email_address
     await publish_event(session, user.id, AccountEvent())
 

@@ -11,3 +11,12 @@ class WatchItem(SQLModel, table=True):
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE")
     token_address: str
     position: int
+
+
+class LastWatchlistUpdate(SQLModel, table=True):
+    """The last update that a device applied. Applying it again could restore a token that was removed since."""
+
+    __tablename__ = "last_watchlist_updates"
+
+    session_id: UUID = Field(foreign_key="user_sessions.id", ondelete="CASCADE", primary_key=True)
+    update_id: UUID

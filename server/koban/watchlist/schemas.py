@@ -1,4 +1,5 @@
 from typing import Annotated, Literal
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -14,8 +15,12 @@ class WatchlistPublic(ApiModel):
 
 
 class WatchlistUpdate(ApiModel):
-    """`baseTokenAddresses` is the list that this device last received; the difference between the two is its edits."""
+    """`baseTokenAddresses` is the list that this device last received; the difference between the two is its edits.
 
+    A device that gets no response repeats the update with the same `updateId`.
+    """
+
+    update_id: UUID = Field(default_factory=uuid4)
     token_addresses: AddressList
     base_token_addresses: AddressList
 

@@ -17,6 +17,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "token_address"),
     )
     op.create_table(
+        "last_watchlist_updates",
+        sa.Column("session_id", sa.Uuid, sa.ForeignKey("user_sessions.id", ondelete="CASCADE"), primary_key=True),
+        sa.Column("update_id", sa.Uuid, nullable=False),
+    )
+    op.create_table(
         "price_alerts",
         sa.Column("id", sa.Uuid, primary_key=True),
         sa.Column("user_id", sa.Uuid, sa.ForeignKey("users.id", ondelete="CASCADE"), nullable=False, index=True),
@@ -34,4 +39,5 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("price_alerts")
+    op.drop_table("last_watchlist_updates")
     op.drop_table("watch_items")

@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 from koban.catalog.tokens import TOKENS
 from tests.support.chain import create_address
@@ -29,6 +30,16 @@ async def test_stale_device_does_not_restore_a_removed_token(user_client):
     await put_watchlist(user_client, [FIRST, SECOND, THIRD], base=[FIRST, SECOND])
 
     assert await fetch_watchlist(user_client) == [FIRST, THIRD]
+
+
+async def test_repeated_update_does_not_restore_a_removed_token(device, create_device):
+    update = {"updateId": str(uuid4()), "tokenAddresses": [FIRST], "baseTokenAddresses": []}
+    await device.client.put("/watchlist", json=update)
+    await put_watchlist((await create_device(device.user)).client, [], base=[FIRST])
+
+    response = await device.client.put("/watchlist", json=update)
+
+    assert response.json()["tokenAddresses"] == []
 
 
 async def test_concurrent_additions_are_all_kept(user_client):

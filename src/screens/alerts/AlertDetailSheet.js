@@ -11,24 +11,27 @@ import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/Toast';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { Routes } from '../../navigation/routes';
+import { selectAlert } from '../../slices/alertsSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import { formatPrice } from '../../utils/format';
 import { describeAlert, formatDayAndTime, getAlertToken } from './alertText';
+import { useAlertPrice } from './useAlertPrice';
 
-export function AlertDetailSheet({ isVisible, alert, price, onClose }) {
+/** Visible while `alertId` names an existing alert. */
+export function AlertDetailSheet({ alertId, onClose }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isOffline = useSelector(selectIsOffline);
-  const token = getAlertToken(alert);
+  const alert = useSelector(state => selectAlert(state, alertId));
 
   const deletion = useAsyncAction(async () => {
-    await dispatch(deleteAlert(alert.id));
+    await dispatch(deleteAlert(alertId));
     showToast('Alert deleted');
   });
 
   function openChart() {
     onClose();
-    navigation.navigate(Routes.TOKEN_DETAIL, { tokenAddress: token.address });
+    navigation.navigate(Routes.TOKEN_DETAIL, { tokenAddress: getAlertToken(alert).address });
   }
 
   const footer = (
@@ -46,20 +49,28 @@ export function AlertDetailSheet({ isVisible, alert, price, onClose }) {
 
   return (
     <Sheet
-      isVisible={isVisible}
-      title={describeAlert(alert)}
+      isVisible={alert !== undefined}
+      title={alert && describeAlert(alert)}
       footer={footer}
       onClose={onClose}
       onHide={deletion.clearError}
     >
-      <Card>
-        <DetailRow label="Token" value={token.name} />
-        {price !== undefined && <DetailRow label="Current price" value={formatPrice(price, alert.currency)} />}
-        <DetailRow label="Created" value={formatDayAndTime(alert.createdAt)} />
-        {alert.status === 'triggered' && <DetailRow label="Triggered" value={formatDayAndTime(alert.triggeredAt)} />}
-      </Card>
+      {alert && <AlertDetails alert={alert} />}
       <OfflineBanner message="Deleting needs a connection." />
       <ActionError error={deletion.error} />
     </Sheet>
+  );
+}
+
+function AlertDetails({ alert }) {
+  const price = useAlertPrice(alert);
+
+  return (
+    <Card>
+      <DetailRow label="Token" value={getAlertToken(alert).name} />
+      {price !== undefined && <DetailRow label="Current price" value={formatPrice(price, alert.currency)} />}
+      <DetailRow label="Created" value={formatDayAndTime(alert.createdAt)} />
+      {alert.status === 'triggered' && <DetailRow label="Triggered" value={formatDayAndTime(alert.triggeredAt)} />}
+    </Card>
   );
 }

@@ -13,7 +13,7 @@ import { spacing } from '../../theme/metrics';
 import { AlertRow } from './AlertRow';
 import { getAlertToken } from './alertText';
 
-export function AlertList({ onCreate, onRetarget }) {
+export function AlertList({ onCreate, ...rowHandlers }) {
   const dispatch = useDispatch();
   const isLoaded = useSelector(selectAreAlertsLoaded);
   const alerts = useSelector(selectAlerts).filter(getAlertToken);
@@ -39,7 +39,7 @@ export function AlertList({ onCreate, onRetarget }) {
       <StateView
         art={<BellArt />}
         title="No alerts yet"
-        message="Pick a price and we’ll tell you when it’s reached."
+        message="Know when a token reaches your price."
         action={{ label: 'Set an alert', onPress: onCreate }}
       />
     );
@@ -49,19 +49,23 @@ export function AlertList({ onCreate, onRetarget }) {
   const triggeredAlerts = alerts.filter(alert => alert.status === 'triggered');
   return (
     <>
-      <AlertSection title={`Watching ${activeAlerts.length} of ${MAX_ACTIVE_ALERT_COUNT}`} alerts={activeAlerts} />
-      <AlertSection title="Triggered" alerts={triggeredAlerts} onRetarget={onRetarget} />
+      <AlertSection
+        title={`Watching ${activeAlerts.length} of ${MAX_ACTIVE_ALERT_COUNT}`}
+        alerts={activeAlerts}
+        {...rowHandlers}
+      />
+      <AlertSection title="Triggered" alerts={triggeredAlerts} {...rowHandlers} />
     </>
   );
 }
 
-function AlertSection({ title, alerts, onRetarget }) {
+function AlertSection({ title, alerts, ...rowHandlers }) {
   if (alerts.length === 0) return null;
   return (
     <View>
       <SectionTitle>{title}</SectionTitle>
       {alerts.map(alert => (
-        <AlertRow key={alert.id} alert={alert} onRetarget={onRetarget} />
+        <AlertRow key={alert.id} alert={alert} {...rowHandlers} />
       ))}
     </View>
   );

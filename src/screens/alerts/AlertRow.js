@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { rearmAlert } from '../../actions/alertActions';
@@ -11,7 +10,6 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import { spacing } from '../../theme/metrics';
 import { getErrorMessage } from '../../utils/errors';
-import { AlertDetailSheet } from './AlertDetailSheet';
 import { describeDistance } from './alertTarget';
 import { describeAlert, formatDayAndTime, getAlertToken } from './alertText';
 import { useAlertPrice } from './useAlertPrice';
@@ -21,11 +19,10 @@ function describeStatus(alert, price) {
   return price === undefined ? `Checked in ${alert.currency}` : describeDistance(alert.target, price);
 }
 
-export function AlertRow({ alert, onRetarget }) {
+export function AlertRow({ alert, onSelect, onRetarget }) {
   const dispatch = useDispatch();
   const price = useAlertPrice(alert);
   const isOffline = useSelector(selectIsOffline);
-  const [isDetailOpen, setIsDetailOpen] = useState(false);
   const rearm = useAsyncAction(() => dispatch(rearmAlert(alert.id)));
   const token = getAlertToken(alert);
   const isActive = alert.status === 'active';
@@ -46,7 +43,7 @@ export function AlertRow({ alert, onRetarget }) {
           right={isActive && <Badge label="Active" tone="positive" />}
           isInset={false}
           style={styles.summary}
-          onPress={() => setIsDetailOpen(true)}
+          onPress={() => onSelect(alert.id)}
         />
         {!isActive && (
           <Button
@@ -64,7 +61,6 @@ export function AlertRow({ alert, onRetarget }) {
           {getErrorMessage(rearm.error)}
         </Notice>
       )}
-      <AlertDetailSheet isVisible={isDetailOpen} alert={alert} price={price} onClose={() => setIsDetailOpen(false)} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { SignInPrompt } from '../../components/SignInPrompt';
 import { ETHER, getToken } from '../../ethereum/catalog';
 import { useNotificationSetting } from '../../hooks/useNotificationSetting';
 import { selectIsSignedIn } from '../../slices/accountSlice';
+import { AlertDetailSheet } from './AlertDetailSheet';
 import { AlertList } from './AlertList';
 import { DeliveryCard } from './DeliveryCard';
 import { NewAlertSheet } from './NewAlertSheet';
@@ -26,6 +27,7 @@ export function AlertsScreen({ route: { params } }) {
   const notificationSetting = useNotificationSetting();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [isFormOpen, setIsFormOpen] = useState(false);
+  const [selectedAlertId, setSelectedAlertId] = useState(null);
 
   useEffect(() => {
     if (params?.tokenAddress) openPrefilledForm(params);
@@ -57,10 +59,11 @@ export function AlertsScreen({ route: { params } }) {
   const newAlertButton = <IconButton icon={Plus} size={24} label="New alert" onPress={() => setIsFormOpen(true)} />;
   return (
     <Screen header={<ScreenHeader title={TITLE} right={newAlertButton} />}>
-      <OfflineBanner message="Your alerts are still being checked." />
+      <OfflineBanner message="Notifications arrive when you reconnect." />
       <NotificationWarning {...notificationSetting} />
-      <AlertList onCreate={() => setIsFormOpen(true)} onRetarget={openPrefilledForm} />
+      <AlertList onCreate={() => setIsFormOpen(true)} onSelect={setSelectedAlertId} onRetarget={openPrefilledForm} />
       <DeliveryCard />
+      <AlertDetailSheet alertId={selectedAlertId} onClose={() => setSelectedAlertId(null)} />
       <NewAlertSheet
         isVisible={isFormOpen && isFocused}
         draft={draft}

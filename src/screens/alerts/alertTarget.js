@@ -29,7 +29,9 @@ export function formatTarget({ target, currency }) {
 }
 
 export function describeDistance(target, price) {
-  const percent = (Number(target) / price - 1) * 100;
+  const ratio = Number(target) / price;
+  if (ratio >= 10) return `${Math.round(ratio).toLocaleString('en-US')}× the current price`;
+  const percent = (ratio - 1) * 100;
   const decimals = Math.abs(percent) < 0.95 ? 2 : 1;
   return `${formatPercent(percent, decimals)} ${percent < 0 ? 'below' : 'above'} the current price`;
 }

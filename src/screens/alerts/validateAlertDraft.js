@@ -26,7 +26,8 @@ export function validateAlertDraft({ token, direction, targetText }, { price, cu
   if (isTargetCrossed(alert, price)) {
     return rejectDraft(`${token.symbol} is already ${direction} this. ${CROSSED_TARGET_ADVICE[direction]}`);
   }
-  if (activeAlerts.some(activeAlert => isSameAlert(activeAlert, alert)))
+  if (activeAlerts.some(activeAlert => isSameAlert(activeAlert, alert))) {
     return rejectDraft('You already have this alert.');
+  }
   return { alert, error: null };
 }

@@ -28,6 +28,8 @@ export function RedeemForm({ code, onChangeCode, onRedeemed }) {
   const isOffline = useSelector(selectIsOffline);
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const request = useAsyncAction(async () => onRedeemed(await dispatch(redeemCode(code))));
+  // After a wipe from the lock screen, this screen renders without a wallet until it has closed.
+  if (!wallet) return null;
 
   function changeCode(text) {
     request.clearError();

@@ -69,7 +69,7 @@ export function RedemptionResult({ redemption, onRetry }) {
       <StateView art={<Art />} title={title} message={message} />
       {stipendWei !== null && (
         <Notice tone="accent" icon={Fuel} title={`Plus ${formatTokenAmount(stipendWei, ETHER.decimals)} ETH`}>
-          for network fees, so you can swap or send your gift.
+          to pay network fees when you swap or send.
         </Notice>
       )}
       <Card>

@@ -9,6 +9,8 @@ import { FooterNote } from '../../../components/FooterNote';
 import { Heading } from '../../../components/Heading';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { Text } from '../../../components/Text';
+import { TextLink } from '../../../components/TextLink';
 import { showToast } from '../../../components/Toast';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useNow } from '../../../hooks/useNow';
@@ -57,11 +59,11 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }) {
     cellsRef.current?.focus();
   }
 
-  const error = verification.error ?? resend.error;
+  const lastError = verification.error ?? resend.error;
   const resendDelaySeconds = Math.ceil((sentAt + RESEND_DELAY_MS - now) / 1000);
   const footer = (
     <>
-      <FooterNote>No email? Check your spam folder.</FooterNote>
+      <FooterNote>Codes last 10 minutes. No email? Check spam.</FooterNote>
       <Button
         label="Continue"
         disabled={code.length < CODE_LENGTH}
@@ -73,31 +75,33 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }) {
 
   return (
     <Screen header={<ScreenHeader onBack={onChangeEmail} />} footer={footer}>
-      <Heading
-        title="Check your email"
-        description={`Enter the code we sent to ${email}. It works for 10 minutes.`}
-        align="center"
-      />
+      <Heading title="Check your email" description={`Enter the code we sent to\n${email}`} align="center" />
       <CodeCells ref={cellsRef} label="Sign-in code" onChange={setCode} onFilled={verification.run} />
       <View style={styles.actions}>
         <View style={styles.error}>
-          <FieldError>{error && getErrorMessage(error)}</FieldError>
+          <FieldError>{lastError && getErrorMessage(lastError)}</FieldError>
         </View>
-        <Button
-          label={resendDelaySeconds > 0 ? `Resend code in ${resendDelaySeconds}s` : 'Resend code'}
-          variant="secondary"
-          size="small"
-          disabled={resendDelaySeconds > 0}
-          isLoading={resend.isRunning}
-          onPress={resend.run}
-        />
-        <Button label="Use another email" variant="text" size="small" onPress={onChangeEmail} />
+        {resendDelaySeconds > 0 ? (
+          <Text variant="secondary" color="textSecondary" isTabular style={styles.countdown}>
+            Resend code in {resendDelaySeconds}s
+          </Text>
+        ) : (
+          <Button
+            label="Resend code"
+            variant="secondary"
+            size="small"
+            isLoading={resend.isRunning}
+            onPress={resend.run}
+          />
+        )}
+        <TextLink label="Use another email" onPress={onChangeEmail} />
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { alignItems: 'center', gap: spacing.md },
+  actions: { alignItems: 'center', gap: spacing.lg },
+  countdown: { paddingVertical: spacing.sm },
   error: { minHeight: spacing.xl, maxWidth: '100%' },
 });

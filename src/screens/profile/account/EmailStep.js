@@ -42,7 +42,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
   return (
     <Screen header={<ScreenHeader />} footer={footer}>
       <OfflineBanner message="Signing in needs a connection." />
-      <Heading title="Sign in or sign up" description="We’ll email you a 6-digit code. No password needed." />
+      <Heading title="Sign in or sign up" description="No password. We’ll email you a code." />
       <TextField
         label="Email"
         value={text}

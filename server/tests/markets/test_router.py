@@ -123,7 +123,7 @@ async def test_chart_counts_the_latest_block_once_after_the_worker_records_it(ap
 
 @pytest.mark.parametrize(("chart_range", "expected_count"), [("1D", 1), ("7D", 2), ("30D", 3), ("1Y", 4)])
 async def test_chart_reaches_back_over_its_range(client, session_factory, chart_range, expected_count):
-    await store_ether_history(session_factory, {day_count * DAY_SECONDS: 2_000 for day_count in (360, 29, 6)})
+    await store_ether_history(session_factory, {day_count * DAY_SECONDS: 2_000 for day_count in (360, 29, 7)})
 
     assert len(await fetch_candles(client, range=chart_range)) == expected_count
 

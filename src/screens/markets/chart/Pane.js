@@ -9,7 +9,7 @@ import { RULE_HEIGHT } from './HorizontalRule';
 import { LayerPath } from './LayerPath';
 import { LevelLines } from './LevelLines';
 import { PaneLegend } from './PaneLegend';
-import { createYScale, getY } from './scales';
+import { createYScale } from './scales';
 import { ValueCrosshair } from './ValueCrosshair';
 import { ValueLine } from './ValueLine';
 
@@ -23,21 +23,16 @@ export function Pane({ pane, plot, levels }) {
   const isIndicator = pane.id !== 'price' && pane.id !== 'volume';
   const lineProps = { yScale, paneHeight: pane.height, plotWidth: width };
 
-  function isUnderLastPrice(value) {
-    return pane.id === 'price' && Math.abs(getY(labelYScale, value) - getY(labelYScale, plot.lastPrice)) < RULE_HEIGHT;
+  function isUnderTag(value) {
+    const taggedPrices = pane.id === 'price' ? [plot.lastPrice, ...levelPrices] : [];
+    return taggedPrices.some(price => Math.abs(value - price) * labelYScale.pixelsPerUnit < RULE_HEIGHT);
   }
 
   return (
     <View style={[styles.pane, { height: pane.height }]}>
       {isIndicator && <View style={styles.divider} />}
       {listValueTicks(pane, labelYScale).map(({ value, label }) => (
-        <ValueLine
-          key={label}
-          variant="tick"
-          value={value}
-          label={isUnderLastPrice(value) ? '' : label}
-          {...lineProps}
-        />
+        <ValueLine key={label} variant="tick" value={value} label={isUnderTag(value) ? '' : label} {...lineProps} />
       ))}
       <Svg width={width} height={pane.height} style={styles.layers}>
         {pane.layers.map((layer, index) => (

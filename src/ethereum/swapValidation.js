@@ -21,6 +21,8 @@ export function validateQuote(quote, request) {
     quote.dstToken === request.dstToken &&
     quote.srcAmount === request.srcAmount &&
     POSITIVE_INTEGER_PATTERN.test(quote.dstAmount) &&
+    Number.isSafeInteger(quote.priceImpactBps) &&
+    Number.isSafeInteger(quote.gasEstimate) &&
     hasValidRoutes(quote);
   if (!isValid) {
     throw new AppError('invalid_quote', 'This quote failed Koban’s safety check, so it was not used. Try again.');

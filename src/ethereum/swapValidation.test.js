@@ -29,6 +29,7 @@ test.each([
   ['another destination token', { dstToken: DAI }],
   ['another amount', { srcAmount: 101n }],
   ['no output', { dstAmount: 0n }],
+  ['no price impact', { priceImpactBps: null }],
   ['no route', { routes: [] }],
   ['a route with no hop', { hops: [] }],
   ['a route that starts at another token', { hops: createPath(DAI, USDC) }],

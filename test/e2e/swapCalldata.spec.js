@@ -23,10 +23,10 @@ const test = baseTest.extend({
   /** A funded account that sends the app's intents. */
   trader: async ({ chain, request, server }, use) => {
     const { address } = Wallet.createRandom();
-    // anvil can lose transactions of a batch that arrives while it mines an interval block.
+    // Each batch of transactions is mined explicitly.
     await chain.pauseMining();
     await chain.provider.send('anvil_impersonateAccount', [address]);
-    await chain.fund(address, { ETH: '100', DAI: '1000' });
+    await chain.fund(address, { ETH: '100' });
 
     async function fetchQuote(srcToken, dstToken, amount) {
       const params = { srcToken: srcToken.address, dstToken: dstToken.address, srcAmount: amount.toString() };
@@ -48,6 +48,7 @@ const test = baseTest.extend({
     }
 
     await use({
+      address,
       fetchQuote,
       swap,
       simulate: quote => chain.provider.call({ ...createSwapIntent(quote, DEFAULT_SLIPPAGE_BPS).call, from: address }),
@@ -146,6 +147,7 @@ test('ether that an exhausted pool does not take returns to the sender', async (
 test('an intermediate token that an exhausted pool does not take goes to the sender', async ({ chain, trader }) => {
   const dstToken = getTokenBySymbol('LUSD');
   const emptyPool = await createDustPool(chain, dstToken);
+  await chain.fund(trader.address, { DAI: '1000' });
   const hops = [createHop(DAI, WETH), createHop(WETH, dstToken, { fee: 10_000 })];
 
   await trader.swap([createQuote({ srcToken: DAI, dstToken, srcAmount: parseEther('1000'), dstAmount: 1n, hops })]);

@@ -11,9 +11,6 @@ from koban.pools.pool import Pool
 from koban.pools.v3_pool import NEARBY_PRICE_RATIO, NEARBY_SHARE_OF_DEPTH
 from koban.pools.valuation import value_tokens
 
-# A quote reads nothing from the node, so gas is priced at the block's base fee plus a typical tip.
-PRIORITY_FEE_WEI = 10**8
-
 
 class Hop(NamedTuple):
     """One direction through a pool."""
@@ -31,16 +28,17 @@ class Hop(NamedTuple):
         nearby_output = self.dst_depth * NEARBY_SHARE_OF_DEPTH
         if output <= nearby_output:
             return output
-        # Beyond its nearby liquidity a pool pays at least 2% less, and one that has to pay out its depth is drained.
+        # Beyond its nearby liquidity a pool pays at least 2% less. The cap is exact for V2 and a heuristic for V3.
         return min(nearby_output + (output - nearby_output) / NEARBY_PRICE_RATIO, self.dst_depth)
 
 
 class PoolGraph:
     """Valid until the next `await`: the pools are the registry's, which the next block changes in place."""
 
-    def __init__(self, pools: Iterable[Pool], block: Block) -> None:
+    def __init__(self, pools: Iterable[Pool], block: Block, priority_fee_wei: int = 0) -> None:
         self.pools = list(pools)
         self.block = block
+        self.priority_fee_wei = priority_fee_wei
         self.valuations = value_tokens(self.pools, CONTRACTS.weth)
         # Indexed by source token, then destination token. Each list starts with the deepest pool.
         self.hops: defaultdict[str, dict[str, list[Hop]]] = defaultdict(dict)
@@ -52,7 +50,7 @@ class PoolGraph:
 
     def get_gas_price(self, token: str) -> float:
         """Return the price of one unit of gas in base units of `token`."""
-        return (self.block.base_fee_per_gas + PRIORITY_FEE_WEI) / self.valuations[token].rate
+        return (self.block.base_fee_per_gas + self.priority_fee_wei) / self.valuations[token].rate
 
     def _rank_connectors(self, token: str) -> list[str]:
         """Return the neighbors of `token` that lead on to another token, those with the deepest pools first."""

@@ -4,8 +4,9 @@ from dataclasses import dataclass
 from koban.catalog.abi import ContractFunction
 from koban.node.client import NodeClient
 from koban.node.errors import NodeError
+from koban.node.multicall import WORD_BYTES
 from koban.node.types import Call
-from koban.pools.words import WORD_BYTES, decode_signed_words, encode_signed_words
+from koban.pools.words import decode_signed_words, encode_signed_words
 
 
 @dataclass(frozen=True)

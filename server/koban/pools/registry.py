@@ -13,6 +13,7 @@ class PoolRegistry:
         # None until the first load, and while pools are reloaded.
         self.block: Block | None = None
         self.block_events: list[tuple[Pool, PoolEvent]] = []
+        self.priority_fee_wei = 0
         self._max_block_age_seconds = max_block_age_seconds
         self._graph: PoolGraph | None = None
 
@@ -25,5 +26,5 @@ class PoolRegistry:
         """Return the current block's graph, which is built on first use."""
         block = self.get_current_block()
         if self._graph is None or self._graph.block is not block:
-            self._graph = PoolGraph(self.pools.values(), block)
+            self._graph = PoolGraph(self.pools.values(), block, self.priority_fee_wei)
         return self._graph

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from koban.node.client import NodeClient
+from koban.node.fees import fetch_fees
 from koban.node.follower import BlockUpdate
 from koban.node.types import Log
 from koban.pools.discovery import decode_created_pool, discover_pools
@@ -35,6 +36,11 @@ class PoolSynchronizer:
 
         self._apply_logs(update.logs, {pool.address: pool for pool in loaded_pools})
         self._registry.block = update.block
+
+    async def update_priority_fee(self, update: BlockUpdate) -> None:
+        """Record the tip at which routes are ranked. As a block step of its own, its failure reloads no pool."""
+        if update.is_head:
+            self._registry.priority_fee_wei = (await fetch_fees(self._node)).normal.max_priority_fee_per_gas
 
     def _remove_created_pools(self, logs: Sequence[Log]) -> None:
         for log in logs:

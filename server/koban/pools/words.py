@@ -1,6 +1,6 @@
 """ABI encoding of integers. Loading the pools takes up to a million calls, for which eth-abi is too slow."""
 
-WORD_BYTES = 32
+from koban.node.multicall import WORD_BYTES
 
 
 def encode_signed_words(*values: int) -> bytes:

@@ -17,7 +17,7 @@ PART_COUNT = 20
 PROBE_DIVISOR = 5
 
 
-class Offer(NamedTuple):
+class Increment(NamedTuple):
     """What a route would gain from one more part of the input. `route` is None if it cannot take that part."""
 
     added_output: int
@@ -56,21 +56,21 @@ def _allocate_input(paths: Sequence[tuple[Hop, ...]], src_amount: int) -> list[R
     part_amount, remainder = divmod(src_amount, PART_COUNT)
     routes = [Route(hops, src_amount=0, dst_amount=0, gas=0) for hops in paths]
     routes[-1] = routes[-1]._replace(src_amount=remainder)
-    offers = [_offer_part(route, part_amount) for route in routes]
+    increments = [_simulate_increment(route, part_amount) for route in routes]
 
     for _ in range(PART_COUNT):
-        best_offer = max(offers, key=attrgetter("added_output"))
-        if best_offer.route is None:
+        best_increment = max(increments, key=attrgetter("added_output"))
+        if best_increment.route is None:
             return []
-        index = offers.index(best_offer)
-        routes[index] = best_offer.route
-        offers[index] = _offer_part(best_offer.route, part_amount)
+        index = increments.index(best_increment)
+        routes[index] = best_increment.route
+        increments[index] = _simulate_increment(best_increment.route, part_amount)
     return [route for route in routes if route.src_amount > 0]
 
 
-def _offer_part(route: Route, part_amount: int) -> Offer:
+def _simulate_increment(route: Route, part_amount: int) -> Increment:
     larger_route = simulate_route(route.hops, route.src_amount + part_amount)
-    return Offer(larger_route.dst_amount - route.dst_amount if larger_route else -1, larger_route)
+    return Increment(larger_route.dst_amount - route.dst_amount if larger_route else -1, larger_route)
 
 
 def _is_improvement(split_routes: list[Route], current_routes: list[Route], dst_per_gas: float) -> bool:

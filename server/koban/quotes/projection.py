@@ -21,7 +21,7 @@ def apply_routes(graph: PoolGraph, routes: Iterable[QuoteRoute]) -> PoolGraph:
                 raise ValueError("routes exceed the liquidity of graph")
             swapped_pools[pool] = pool.copy_after_swap(hop.src_token, amount)
             amount, _gas = result
-    return PoolGraph((swapped_pools.get(pool, pool) for pool in graph.pools), graph.block)
+    return PoolGraph((swapped_pools.get(pool, pool) for pool in graph.pools), graph.block, graph.priority_fee_wei)
 
 
 def calculate_max_rates(graph: PoolGraph, src_token: str) -> dict[str, float]:

@@ -14,8 +14,8 @@ MAX_HOP_COUNT = 3
 CONNECTORS_PER_TOKEN = 4
 
 
-class BestArrival:
-    """The route with the highest output net of gas that the search has found to one token."""
+class RouteSelector:
+    """Keeps the route with the highest output net of gas that the search has found to one token."""
 
     def __init__(self, gas_price: float) -> None:
         self.route: Route | None = None
@@ -26,10 +26,8 @@ class BestArrival:
         """Try `route` followed by each of `hops`. Only a hop that could beat the best route is simulated."""
         min_gas_cost = (route.gas + V2_HOP_GAS) * self._gas_price
         for hop in hops:
-            if (
-                hop.estimate_max_output(route.dst_amount) - min_gas_cost <= self._net_output
-                or hop.pool in excluded_pools
-            ):
+            max_net_output = hop.estimate_max_output(route.dst_amount) - min_gas_cost
+            if max_net_output <= self._net_output or hop.pool in excluded_pools:
                 continue
             if result := hop.pool.simulate_swap(hop.src_token, route.dst_amount):
                 dst_amount, hop_gas = result
@@ -48,20 +46,20 @@ def find_best_route(
 ) -> Route | None:
     """Return None if every route would run out of liquidity."""
     neighbors = graph.connectors[src_token][:CONNECTORS_PER_TOKEN] + graph.connectors[dst_token][:CONNECTORS_PER_TOKEN]
-    arrivals = {
-        token: BestArrival(graph.get_gas_price(token)) for token in [dst_token, *neighbors] if token != src_token
+    selectors = {
+        token: RouteSelector(graph.get_gas_price(token)) for token in [dst_token, *neighbors] if token != src_token
     }
     routes_by_token = {src_token: Route(hops=(), src_amount=src_amount, dst_amount=src_amount, gas=0)}
 
     for hop_count in range(1, MAX_HOP_COUNT + 1):
-        targets = arrivals if hop_count < MAX_HOP_COUNT else [dst_token]
+        targets = selectors if hop_count < MAX_HOP_COUNT else [dst_token]
         for token, route in routes_by_token.items():
             for target in targets:
                 if hops := graph.hops[token].get(target):
-                    arrivals[target].try_hops(route, hops, excluded_pools)
+                    selectors[target].try_hops(route, hops, excluded_pools)
         routes_by_token = {
-            token: arrival.route
-            for token, arrival in arrivals.items()
-            if token != dst_token and arrival.route and len(arrival.route.hops) == hop_count
+            token: selector.route
+            for token, selector in selectors.items()
+            if token != dst_token and selector.route and len(selector.route.hops) == hop_count
         }
-    return arrivals[dst_token].route
+    return selectors[dst_token].route

@@ -4,7 +4,7 @@ from koban.catalog.contracts import CONTRACTS
 from koban.catalog.tokens import ETHER_ADDRESS, get_token
 from koban.errors import ApiError
 from koban.pools.fees import FEE_DENOMINATOR
-from koban.pools.gas import TRANSACTION_GAS
+from koban.pools.gas import TRANSACTION_GAS, WRAP_GAS
 from koban.pools.graph import Hop, PoolGraph
 from koban.quotes.planner import plan_routes
 from koban.quotes.route import Route
@@ -47,7 +47,7 @@ def create_quote(graph: PoolGraph, src_token: str, dst_token: str, src_amount: i
         dst_amount=dst_amount,
         routes=[_serialize_route(route) for route in routes],
         price_impact_bps=price_impact_bps,
-        gas_estimate=TRANSACTION_GAS + sum(route.gas for route in routes),
+        gas_estimate=TRANSACTION_GAS + sum(route.gas for route in routes) if routes else WRAP_GAS,
         block_number=graph.block.number,
     )
 

@@ -54,3 +54,9 @@ async def test_amount_that_is_not_a_positive_uint256_is_refused(client, src_amou
     response = await client.get("/quote", params=ONE_ETHER_FOR_USDC | {"srcAmount": src_amount})
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+
+
+async def test_routes_are_ranked_at_the_tip_that_the_app_pays(app, client):
+    fees = (await client.get("/chain/fee")).json()
+
+    assert app.state.pool_registry.priority_fee_wei == int(fees["normal"]["maxPriorityFeePerGas"])

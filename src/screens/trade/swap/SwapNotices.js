@@ -10,11 +10,13 @@ export function SwapNotices({ form, srcToken }) {
   const navigation = useNavigation();
   const { input, quote, plan, error } = form;
   const receiveAction = { label: 'Receive', onPress: () => navigation.navigate(Routes.RECEIVE) };
+  // A 422 refuses the amount or the pair, so repeating the request cannot help.
+  const retryAction = error?.status === 422 ? undefined : { label: 'Retry', onPress: form.retry };
 
   return (
     <>
       {error && (
-        <Notice tone="negative" action={{ label: 'Retry', onPress: form.retry }}>
+        <Notice tone="negative" action={retryAction}>
           {getErrorMessage(error)}
         </Notice>
       )}

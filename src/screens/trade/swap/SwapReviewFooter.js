@@ -22,10 +22,13 @@ export function SwapReviewFooter({ quote, flow, refresh, onSubmitted }) {
     if (flow.nextStep.intent.kind === 'approve') {
       return (
         <>
-          <FooterNote>An approval lets Uniswap use this amount. It moves no tokens.</FooterNote>
+          <FooterNote>Lets Uniswap use this amount. No tokens move yet.</FooterNote>
           <StepButton flow={flow} />
         </>
       );
+    }
+    if (flow.isSubmitting) {
+      return <StepButton flow={flow} />;
     }
     if (remainingSeconds === 0 || flow.error?.code === 'slippage_exceeded') {
       return (

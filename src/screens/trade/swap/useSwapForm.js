@@ -11,6 +11,9 @@ import { selectIsOffline } from '../../../slices/connectionSlice';
 import { useQuote } from './useQuote';
 import { useSwapAmount } from './useSwapAmount';
 
+// The node's estimate, which is unavailable before the approval, can exceed the quote's gas by up to this factor.
+const SWAP_GAS_BUDGET_FACTOR = 1.5;
+
 /** The Swap form's input, its quote, and what executing that quote takes. */
 export function useSwapForm(pair, prefill) {
   const { srcToken, dstToken } = pair;
@@ -59,11 +62,12 @@ function planSwap(quote, { fees, allowance, etherBalance }) {
     allowance,
     requiredAmount: getQuoteKind(quote) === 'swap' ? srcAmount : 0n,
   });
-  const totalGas = quote.gasEstimate + approvalSteps.length * APPROVAL_GAS_BUDGET;
-  const requiredWei = calculateMaxFee(totalGas, fees) + (quote.srcToken === ETHER_ADDRESS ? srcAmount : 0n);
+  const approvalGas = approvalSteps.length * APPROVAL_GAS_BUDGET;
+  const gasBudget = approvalGas + Math.ceil(quote.gasEstimate * SWAP_GAS_BUDGET_FACTOR);
+  const requiredWei = calculateMaxFee(gasBudget, fees) + (quote.srcToken === ETHER_ADDRESS ? srcAmount : 0n);
   return {
     approvalSteps,
-    feeWei: calculateExpectedFee(totalGas, fees),
+    feeWei: calculateExpectedFee(approvalGas + quote.gasEstimate, fees),
     shortfallWei: calculateRemainder(requiredWei, etherBalance),
   };
 }

@@ -1,5 +1,6 @@
 """The worker's per-block step: signs and broadcasts a fill for each executable order."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 import structlog
@@ -10,7 +11,7 @@ from koban.node.client import NodeClient
 from koban.node.fees import Fees, fetch_fees
 from koban.node.simulation import RevertError
 from koban.orders.funding import OrderNotFillableError, check_funding, fetch_funding
-from koban.orders.matching import find_executable_quote, list_candidates, mark_touched_orders
+from koban.orders.matching import find_executable_quote, match_orders
 from koban.orders.models import LimitOrder, OrderStatus, StatusReason
 from koban.orders.outcomes import apply_fill_outcomes
 from koban.orders.projection import ProjectedState, load_projected_state
@@ -53,27 +54,28 @@ class OrderExecutor:
         """Run at the head block, after the pools and the outgoing transactions were updated."""
         await apply_fill_outcomes(self._session_factory, self._node)
         graph = self._registry.get_graph()
-        attempted_ids = await self._fill_executable_orders(graph)
-
         async with self._session_factory.begin() as session:
-            await mark_touched_orders(session, graph)
-            if len(attempted_ids) < MAX_ATTEMPTS_PER_BLOCK:
-                # Every executable order was attempted, so the others now wait only for their price.
-                has_reason = col(LimitOrder.status_reason).is_not(None)
-                orders = await lock_idle_orders(session, has_reason, col(LimitOrder.id).not_in(attempted_ids))
-                await set_status(session, orders, OrderStatus.OPEN)
+            orders = await match_orders(session, graph)
+        attempted_ids = await self._fill_orders(graph, orders) if orders else []
+        if len(attempted_ids) < MAX_ATTEMPTS_PER_BLOCK:
+            await self._clear_outdated_reasons(executable_ids=attempted_ids)
 
-    async def _fill_executable_orders(self, graph: PoolGraph) -> list[UUID]:
-        """Return the ids of the orders that were attempted."""
+    async def _clear_outdated_reasons(self, executable_ids: list[UUID]) -> None:
+        """An order that is no longer executable waits only for its price."""
+        async with self._session_factory.begin() as session:
+            has_reason = col(LimitOrder.status_reason).is_not(None)
+            orders = await lock_idle_orders(session, has_reason, col(LimitOrder.id).not_in(executable_ids))
+            await set_status(session, orders, OrderStatus.OPEN)
+
+    async def _fill_orders(self, graph: PoolGraph, orders: Sequence[LimitOrder]) -> list[UUID]:
+        """Attempt the orders that stay executable after the fills before them, and return their ids."""
+        executor_balance_wei = await self._node.get_balance(self._sender.address)
         async with self._session_factory() as session:
-            candidates = await list_candidates(session, graph)
-            if not candidates:
-                return []
-            state = await load_projected_state(session, graph, await self._node.get_balance(self._sender.address))
+            state = await load_projected_state(session, graph, executor_balance_wei)
         fees = await fetch_fees(self._node)
 
         attempted_ids = []
-        for order in candidates:
+        for order in orders:
             if quote := find_executable_quote(state.graph, order):
                 await self._attempt_fill(order, quote, state, fees)
                 attempted_ids.append(order.id)

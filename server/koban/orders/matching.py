@@ -1,10 +1,17 @@
-"""Finds the open orders whose whole amount can trade at their target."""
+"""Finds the open orders whose whole amount can trade at their target.
 
-import math
-from collections.abc import Mapping
+Three filters run in order of cost, and none rejects an executable order: a query on the pair's best rate, an upper
+bound on the order's output, and a quote.
+"""
 
-from sqlalchemy import ARRAY, ColumnElement, Numeric, String, literal
-from sqlmodel import and_, col, func, select
+from collections.abc import Mapping, Sequence
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, JSON, ColumnElement, Numeric, String, Uuid, cast, column, literal
+from sqlmodel import any_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from koban.catalog.tokens import TOKENS
@@ -12,83 +19,115 @@ from koban.database import get_utc_now
 from koban.errors import ApiError
 from koban.orders.bounds import QuoteBounds
 from koban.orders.models import LimitOrder
-from koban.orders.settlement import RATE_SCALE, calculate_signed_output
+from koban.orders.settlement import RATE_SCALE
 from koban.orders.status import HAS_NO_SIGNED_FILL, IS_OPEN, lock_idle_orders, publish_order_events
 from koban.pools.graph import PoolGraph
 from koban.quotes.schemas import Quote
 from koban.quotes.service import create_quote, get_pool_token
 
-# Keeps a floating-point upper bound above the exact rate.
-ROUNDING_MARGIN = 1 + 1e-9
-
-SWAPPABLE_ADDRESSES = {token.address for token in TOKENS if token.swappable}
-
 # A source token and a destination token.
 Pair = tuple[str, str]
 
 
-async def list_open_pairs(session: AsyncSession, graph: PoolGraph) -> list[Pair]:
-    """Return the pairs of the open orders, except where a token has since lost its listing or its pools."""
-    tradable_tokens = {address for address in SWAPPABLE_ADDRESSES if get_pool_token(address) in graph.valuations}
-    pairs = await session.exec(select(LimitOrder.src_token, LimitOrder.dst_token).where(IS_OPEN).distinct())
-    return [(src_token, dst_token) for src_token, dst_token in pairs if {src_token, dst_token} <= tradable_tokens]
+class OrderSummary(NamedTuple):
+    """The columns that matching reads, which load several times as fast as a `LimitOrder`."""
+
+    id: UUID
+    src_token: str
+    dst_token: str
+    src_amount: int
+    target_rate: int
+    touched_at: datetime | None
 
 
-def build_target_condition(rates: Mapping[Pair, float]) -> ColumnElement[bool]:
-    """Return a condition that holds for each order whose target is at most its pair's rate."""
-    rate_table = (
-        func.unnest(
-            literal([src_token for src_token, _ in rates], ARRAY(String)),
-            literal([dst_token for _, dst_token in rates], ARRAY(String)),
-            literal([math.ceil(rate * ROUNDING_MARGIN * RATE_SCALE) for rate in rates.values()], ARRAY(Numeric)),
-        )
-        .table_valued("src_token", "dst_token", "rate")
-        .render_derived()
-    )
-    return and_(
-        rate_table.c.src_token == LimitOrder.src_token,
-        rate_table.c.dst_token == LimitOrder.dst_token,
-        rate_table.c.rate >= LimitOrder.target_rate,
-    )
-
-
-async def list_candidates(session: AsyncSession, graph: PoolGraph) -> list[LimitOrder]:
-    """Return the orders that are worth a quote, because no upper bound shows that it would miss the target.
-
-    Orders that were already attempted come last, so that none can keep another waiting.
-    """
+async def match_orders(session: AsyncSession, graph: PoolGraph) -> Sequence[LimitOrder]:
+    """Return the executable orders, oldest first. Those already attempted come last, so none keeps another waiting."""
     bounds = QuoteBounds(graph)
-    max_rates = {pair: bounds.get_max_rate(*pair) for pair in await list_open_pairs(session, graph)}
-    orders = await session.exec(
+    mid_rates = await fetch_mid_rates(session, graph)
+    best_rates = {pair: max(mid_rate, bounds.get_max_rate(*pair)) for pair, mid_rate in mid_rates.items()}
+    orders = await list_orders_within_rates(session, best_rates)
+    executable_ids = [
+        order.id for order in orders if is_within_bounds(bounds, order) and find_executable_quote(graph, order)
+    ]
+    await mark_touched_orders(session, orders, mid_rates)
+
+    result = await session.exec(
         select(LimitOrder)
-        .where(IS_OPEN, HAS_NO_SIGNED_FILL, LimitOrder.expires_at > get_utc_now(), build_target_condition(max_rates))
+        .where(build_id_condition(executable_ids))
         .order_by(col(LimitOrder.attempted_at).nulls_first(), col(LimitOrder.created_at))
     )
-    return [order for order in orders if is_within_output_bound(bounds, order)]
+    return result.all()
 
 
-def is_within_output_bound(bounds: QuoteBounds, order: LimitOrder) -> bool:
-    max_output = bounds.calculate_max_output(order.src_token, order.dst_token, order.src_amount)
-    return max_output * ROUNDING_MARGIN >= calculate_signed_output(order)
+async def fetch_mid_rates(session: AsyncSession, graph: PoolGraph) -> dict[Pair, float]:
+    """Return the mid rate of each pair with an open order, unless a token has lost its listing or its pools."""
+    token_values = {
+        token.address: valuation.rate
+        for token in TOKENS
+        if token.swappable and (valuation := graph.valuations.get(get_pool_token(token.address)))
+    }
+    pairs = await session.exec(select(LimitOrder.src_token, LimitOrder.dst_token).where(IS_OPEN).distinct())
+    return {
+        (src_token, dst_token): token_values[src_token] / token_values[dst_token]
+        for src_token, dst_token in pairs
+        if src_token in token_values and dst_token in token_values
+    }
 
 
-def find_executable_quote(graph: PoolGraph, order: LimitOrder) -> Quote | None:
+async def list_orders_within_rates(session: AsyncSession, rates: Mapping[Pair, float]) -> list[OrderSummary]:
+    # One JSON parameter takes a fraction of the time of adapting thousands of array elements.
+    records = [{"src": src, "dst": dst, "rate": rate * RATE_SCALE} for (src, dst), rate in rates.items()]
+    rate_table = (
+        func.json_to_recordset(cast(literal(to_json(records).decode()), JSON))
+        .table_valued(column("src", String), column("dst", String), column("rate", Numeric))
+        .render_derived(with_types=True)
+    )
+    rows = await session.exec(
+        select(*(getattr(LimitOrder, name) for name in OrderSummary._fields))
+        .where(IS_OPEN, HAS_NO_SIGNED_FILL, LimitOrder.expires_at > get_utc_now())
+        .where(LimitOrder.src_token == rate_table.c.src, LimitOrder.dst_token == rate_table.c.dst)
+        .where(LimitOrder.target_rate <= rate_table.c.rate)
+    )
+    return [OrderSummary(*row) for row in rows]
+
+
+async def mark_touched_orders(
+    session: AsyncSession, orders: Sequence[OrderSummary], mid_rates: Mapping[Pair, float]
+) -> None:
+    """Record that the mid rate has reached an order's target, so that the app can explain why it is still open."""
+    touched_ids = [
+        order.id
+        for order in orders
+        if order.touched_at is None
+        and reaches_target(order, order.src_amount * mid_rates[order.src_token, order.dst_token])
+    ]
+    touched_orders = await lock_idle_orders(session, build_id_condition(touched_ids))
+    for order in touched_orders:
+        order.touched_at = get_utc_now()
+    await publish_order_events(session, touched_orders)
+
+
+def build_id_condition(order_ids: list[UUID]) -> ColumnElement[bool]:
+    """Use one array, because IN takes a parameter per id and a statement allows 65,535."""
+    return col(LimitOrder.id) == any_(literal(order_ids, ARRAY(Uuid)))
+
+
+def reaches_target(order: OrderSummary | LimitOrder, output: float) -> bool:
+    """For an integer `output`, this is exactly the contract's condition."""
+    return output * RATE_SCALE >= order.src_amount * order.target_rate
+
+
+def is_within_bounds(bounds: QuoteBounds, order: OrderSummary) -> bool:
+    if not reaches_target(order, order.src_amount * bounds.get_max_rate(order.src_token, order.dst_token)):
+        return False
+    return reaches_target(order, bounds.calculate_max_output(order.src_token, order.dst_token, order.src_amount))
+
+
+def find_executable_quote(graph: PoolGraph, order: OrderSummary | LimitOrder) -> Quote | None:
     """Return the quote for the order's whole amount if it reaches the target."""
     try:
         quote = create_quote(graph, order.src_token, order.dst_token, order.src_amount)
     except ApiError:
         # No route can take the amount in this block.
         return None
-    return quote if quote.dst_amount >= calculate_signed_output(order) else None
-
-
-async def mark_touched_orders(session: AsyncSession, graph: PoolGraph) -> None:
-    """Record that the mid rate has reached an order's target, so that the app can explain why it is still open."""
-    mid_rates = {
-        (src, dst): graph.valuations[get_pool_token(src)].rate / graph.valuations[get_pool_token(dst)].rate
-        for src, dst in await list_open_pairs(session, graph)
-    }
-    orders = await lock_idle_orders(session, col(LimitOrder.touched_at).is_(None), build_target_condition(mid_rates))
-    for order in orders:
-        order.touched_at = graph.block.mined_at
-    await publish_order_events(session, orders)
+    return quote if reaches_target(order, quote.dst_amount) else None

@@ -9,7 +9,6 @@ from eth_utils.crypto import keccak
 
 from koban.catalog.abi import ContractFunction, compute_event_topic
 from koban.orders.models import LimitOrder
-from koban.pools.v3_math import divide_rounding_up
 from koban.quotes.schemas import Quote
 from koban.quotes.service import BPS_DENOMINATOR
 from koban.settings import Settings
@@ -68,11 +67,6 @@ def is_signed_by_maker(order: LimitOrder, settings: Settings) -> bool:
     except BadSignature:
         return False
     return signer == order.maker
-
-
-def calculate_signed_output(order: LimitOrder) -> int:
-    """Return the least output, before the fee, at which the contract fills `order`."""
-    return divide_rounding_up(order.src_amount * order.target_rate, RATE_SCALE)
 
 
 def get_fill_reference(order: LimitOrder) -> str:

@@ -7,7 +7,6 @@ from sqlmodel import col, not_, select
 
 from koban.database import SessionFactory
 from koban.node.client import NodeClient
-from koban.node.errors import RpcError
 from koban.node.receipts import fetch_receipt
 from koban.node.types import Log, Receipt
 from koban.transactions.models import OutgoingTransaction, TransactionStatus
@@ -35,7 +34,7 @@ async def track_transactions(session_factory: SessionFactory, node: NodeClient) 
 
 async def track_sender(node: NodeClient, sender: str, transactions: Sequence[OutgoingTransaction]) -> None:
     # Nonces are read before receipts. In the other order, a transaction mined in between would appear replaced.
-    finalized_nonce = await fetch_finalized_nonce(node, sender)
+    finalized_nonce = await node.get_finalized_nonce(sender) or 0
     latest_nonce = await node.get_nonce(sender, "latest")
     mined_transactions = [transaction for transaction in transactions if transaction.nonce < latest_nonce]
     is_reorganized = await is_last_receipt_orphaned(node, mined_transactions)
@@ -48,15 +47,6 @@ async def track_sender(node: NodeClient, sender: str, transactions: Sequence[Out
         if transaction.block_hash is None or transaction.is_final or is_reorganized:
             receipt = await find_receipt(node, transaction)
             record_status(transaction, classify_receipt(transaction, receipt), receipt)
-
-
-async def fetch_finalized_nonce(node: NodeClient, sender: str) -> int:
-    try:
-        return await node.get_nonce(sender, "finalized")
-    except RpcError:
-        # While finality is delayed, a pruning node no longer has the finalized state. Confirmations must go on.
-        logger.warning("finalized_state_unavailable")
-        return 0
 
 
 async def is_last_receipt_orphaned(node: NodeClient, transactions: Sequence[OutgoingTransaction]) -> bool:

@@ -7,7 +7,6 @@ import pytest
 from koban.catalog.tokens import TOKENS_BY_SYMBOL
 from koban.errors import ApiError
 from koban.orders.bounds import QuoteBounds
-from koban.orders.matching import ROUNDING_MARGIN
 from koban.quotes.projection import apply_routes
 from koban.quotes.service import create_quote, get_pool_token
 
@@ -34,8 +33,8 @@ def test_no_quote_exceeds_its_bounds(app):
             quote = generate_quote(generator, graph)
             pair = (quote.src_token, quote.dst_token)
 
-            assert quote.dst_amount <= bounds.get_max_rate(*pair) * quote.src_amount * ROUNDING_MARGIN
-            assert quote.dst_amount <= bounds.calculate_max_output(*pair, quote.src_amount) * ROUNDING_MARGIN
+            assert quote.dst_amount <= bounds.get_max_rate(*pair) * quote.src_amount
+            assert quote.dst_amount <= bounds.calculate_max_output(*pair, quote.src_amount)
         # Leaves the pools at prices that disagree with each other.
         graph = apply_routes(graph, quote.routes)
 

@@ -53,9 +53,7 @@ export function LimitForm({ pair, prefill, onChangePair, onPlaced }) {
       {disabledReason ? (
         <FooterNote>{disabledReason}</FooterNote>
       ) : (
-        <FooterNote icon={ShieldCheck}>
-          No deposit. Your {pair.srcToken.symbol} stays in your wallet until it fills.
-        </FooterNote>
+        <FooterNote icon={ShieldCheck}>No deposit. Your {pair.srcToken.symbol} stays in your wallet.</FooterNote>
       )}
       <Button label="Review order" disabled={Boolean(disabledReason)} onPress={openReview} />
     </>

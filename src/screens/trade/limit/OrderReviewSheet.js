@@ -39,7 +39,7 @@ export function OrderReviewSheet({ review, onClose, onPlaced }) {
       )}
       {canChangeApproval && (
         <Checkbox
-          label="Approve my later orders too, to skip this fee"
+          label="Approve later orders too, so they skip this step"
           isChecked={isUnlimited}
           onChange={setIsUnlimited}
         />

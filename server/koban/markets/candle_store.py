@@ -12,7 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from koban.database import SessionFactory
 from koban.markets.candle_queries import CANDLE_COLUMNS, SERIES_COLUMNS
 from koban.markets.candles import Candle, Series, aggregate_samples, merge_candles
-from koban.markets.intervals import get_timestamp
+from koban.markets.intervals import floor_to_interval, get_timestamp
 from koban.markets.models import BlockSample, CandleCoverage, StoredCandle
 
 # The most blocks that one transaction adds, and so the most work that an interruption loses.
@@ -54,7 +54,11 @@ async def extend_candles(session_factory: SessionFactory, samples: Sequence[Bloc
 
 
 async def merge_into_stored_candles(session: AsyncSession, candles_by_series: dict[Series, list[Candle]]) -> None:
-    periods = {(series.interval, candle.time) for series, candles in candles_by_series.items() for candle in candles}
+    periods = {
+        (series.interval, floor_to_interval(candle.time, series.interval))
+        for series, candles in candles_by_series.items()
+        for candle in candles
+    }
     connection = await session.connection()
     replaced_rows = await connection.execute(
         delete(StoredCandle)

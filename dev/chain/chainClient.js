@@ -1,3 +1,4 @@
+const { setTimeout: sleep } = require('node:timers/promises');
 const { gunzipSync } = require('node:zlib');
 
 const { Contract, formatUnits, Interface, JsonRpcProvider, parseUnits, toQuantity } = require('ethers');
@@ -7,6 +8,8 @@ const { CONTRACTS, FEEDS, getTokenBySymbol } = require('./catalog');
 
 /** Just below EIP-7825's cap. A fixed limit skips estimation, which would run each transaction many times. */
 const GAS_LIMIT = 16_000_000;
+const RECEIPT_POLL_INTERVAL_MS = 50;
+const RECEIPT_TIMEOUT_MS = 60_000;
 const PRICE_DECIMALS = 18;
 const FEED_DECIMALS = 8;
 
@@ -42,7 +45,7 @@ function buildFundingTransaction(recipient, symbol, amountText) {
 }
 
 /**
- * Returns the controls of the local chain at `url`. Each write mines a block at once, also while mining is paused.
+ * Returns the controls of the local chain at `url`. A write resolves once it is mined.
  * `resumeMining` mines every `blockIntervalSeconds`, or on each transaction if that is undefined.
  */
 function createChainClient(url, { blockIntervalSeconds } = {}) {
@@ -62,15 +65,27 @@ function createChainClient(url, { blockIntervalSeconds } = {}) {
     return provider.send('anvil_mine', [blockCount]);
   }
 
-  /** Mines `transactions` in order, and throws if one reverts. */
+  async function isMiningPaused() {
+    const intervalSeconds = await provider.send('anvil_getIntervalMining', []);
+    return intervalSeconds === null && !(await provider.send('anvil_getAutomine', []));
+  }
+
+  async function waitForReceipt(hash) {
+    const deadline = Date.now() + RECEIPT_TIMEOUT_MS;
+    while (Date.now() < deadline) {
+      const receipt = await provider.getTransactionReceipt(hash);
+      if (receipt) return receipt;
+      // When a requested block overlaps one of anvil's own, anvil drops the pooled transactions with later nonces.
+      await ((await isMiningPaused()) ? mine() : sleep(RECEIPT_POLL_INTERVAL_MS));
+    }
+    throw new Error(`transaction ${hash} was not mined within ${RECEIPT_TIMEOUT_MS} ms`);
+  }
+
+  /** Resolves once `transactions` are mined, and throws if one reverts. While mining is paused, it mines them. */
   async function mineTransactions(transactions) {
     const hashes = await Promise.all(transactions.map(submitTransaction));
     for (const hash of hashes) {
-      let receipt = await provider.getTransactionReceipt(hash);
-      while (!receipt) {
-        await mine();
-        receipt = await provider.getTransactionReceipt(hash);
-      }
+      const receipt = await waitForReceipt(hash);
       if (receipt.status !== 1) {
         throw new Error(`transaction ${hash} to ${receipt.to} reverted`);
       }
@@ -82,6 +97,7 @@ function createChainClient(url, { blockIntervalSeconds } = {}) {
     submitTransaction,
     mineTransactions,
     mine,
+    isMiningPaused,
 
     /** Adds `amounts`, such as `{ ETH: '2', USDC: '1000' }`, to the balances of `address`. */
     fund(address, amounts) {
@@ -126,12 +142,13 @@ function createChainClient(url, { blockIntervalSeconds } = {}) {
     },
 
     async resumeMining() {
+      if (!(await isMiningPaused())) return;
+      await mine();
       if (blockIntervalSeconds) {
         await provider.send('evm_setIntervalMining', [blockIntervalSeconds]);
       } else {
         await provider.send('evm_setAutomine', [true]);
       }
-      await mine();
     },
   };
 }

@@ -79,12 +79,14 @@ function startSimulator(chain, { isTrading }) {
 
   return {
     heldPrices,
+    /** Resolves to the error that ends the simulator, as in `startProcess`. */
+    failure: new Promise(resolve => finished.catch(resolve)),
 
     /** Moves `symbol` to `priceUsd` and keeps it there until `releasePrice`. */
     async holdPrice(symbol, priceUsd) {
-      await chain.setPrice(symbol, priceUsd);
       anchorPrices.set(symbol, priceUsd);
       heldPrices.set(symbol, priceUsd);
+      await chain.setPrice(symbol, priceUsd);
     },
 
     releasePrice(symbol) {
@@ -93,7 +95,7 @@ function startSimulator(chain, { isTrading }) {
 
     stop() {
       isStopped = true;
-      return finished;
+      return Promise.allSettled([finished]);
     },
   };
 }

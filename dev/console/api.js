@@ -23,8 +23,7 @@ function createApiRouter({ chain, simulator, mailServer, serverEnv, urls }) {
   });
 
   router.get('/mining', async (_request, response) => {
-    const intervalSeconds = await chain.provider.send('anvil_getIntervalMining', []);
-    response.json({ blockNumber: await chain.provider.getBlockNumber(), isPaused: intervalSeconds === null });
+    response.json({ blockNumber: await chain.provider.getBlockNumber(), isPaused: await chain.isMiningPaused() });
   });
 
   router.put('/mining', async ({ body }, response) => {

@@ -58,7 +58,7 @@ async function startServices({ ports, isInteractive, historySymbols }, cleanups)
   const api = startServerProcess(serverEnv, ['api', '--host=127.0.0.1', `--port=${ports.api}`]);
   const worker = startServerProcess(serverEnv, ['worker']);
   cleanups.push(() => Promise.all([api.stop(), worker.stop()]));
-  const failure = Promise.race([chain.failure, api.failure, worker.failure]);
+  const failure = Promise.race([chain.failure, simulator.failure, api.failure, worker.failure]);
 
   const devConsole = await startConsole(ports.console, { chain, simulator, mailServer, serverEnv, urls });
   cleanups.push(devConsole.stop);

@@ -71,7 +71,13 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         price_tracker = PriceTracker(node, pool_registry, settings.max_block_age_seconds)
         ticker = Ticker(price_tracker, session_factory)
         hub = Hub(session_factory, ticker.get_frame)
-        block_steps = [pool_synchronizer.apply_block, price_tracker.apply_block, ticker.apply_block, hub.apply_block]
+        block_steps = [
+            pool_synchronizer.apply_block,
+            price_tracker.apply_block,
+            ticker.apply_block,
+            hub.apply_block,
+            pool_synchronizer.update_priority_fee,
+        ]
         block_follower = BlockFollower(node, block_steps)
 
         app.state.session_factory = session_factory

@@ -77,7 +77,11 @@ class Worker:
         self._executor = TransactionSender(session_factory, node, settings, settings.executor_private_key)
         self._treasury = TransactionSender(session_factory, node, settings, settings.treasury_private_key)
         pool_synchronizer = PoolSynchronizer(node, self._pool_registry)
-        self._standby_steps: list[BlockStep] = [pool_synchronizer.apply_block, self._price_tracker.apply_block]
+        self._standby_steps: list[BlockStep] = [
+            pool_synchronizer.apply_block,
+            self._price_tracker.apply_block,
+            pool_synchronizer.update_priority_fee,
+        ]
         self._block_follower = BlockFollower(node, self._standby_steps)
 
     async def run(self, stop_event: asyncio.Event) -> None:

@@ -22,6 +22,7 @@ from koban.transfers.extraction import (
 from koban.transfers.models import IncomingTransfer, IndexedBlock, TrackedAddress, TransferSubscription
 from koban.transfers.reconciliation import initialize_balances, reconcile_balances
 from koban.transfers.schemas import TransferEvent
+from koban.transfers.subscriptions import get_next_block_number
 
 INDEXER_LOCK_ID = int.from_bytes(b"indexer")
 # Bounds the catch-up after downtime, so that the next block's fills are not delayed.
@@ -67,24 +68,34 @@ class TransferIndexer:
                     return
 
     async def _advance(self, session: AsyncSession, block_update: BlockUpdate) -> bool:
-        """Index the next block or remove orphaned ones, and return whether `block_update.block` is now indexed."""
+        """Index the next block or remove orphaned ones, and return whether the index has reached `block_update`."""
         target = block_update.block
         query = select(IndexedBlock).where(IndexedBlock.number <= target.number)
         previous = (await session.exec(query.order_by(col(IndexedBlock.number).desc()).limit(1))).first()
-        if previous is not None and previous.hash == target.hash:
+        if previous is None:
+            # A node that is behind every indexed block is still synchronizing, and its balances are outdated.
+            if await get_next_block_number(session) == 0:
+                await self._index_block(session, target, block_update)
+            return True
+        if previous.hash == target.hash:
             return True
 
-        is_behind = previous is not None and previous.number + 1 < target.number
-        block = await self._node.get_block(previous.number + 1) if previous and is_behind else target
-        if previous is not None and previous.hash != block.parent_hash:
+        is_behind = previous.number + 1 < target.number
+        block = await self._node.get_block(previous.number + 1) if is_behind else target
+        if block.parent_hash != previous.hash:
             await remove_blocks(session, previous.number)
             return False
-
-        logs = await self._node.get_block_logs(block.hash) if is_behind else block_update.logs
-        contents = await fetch_block_contents(self._node, block, logs)
-        await self._record_transfers(session, contents, has_state=target.number - block.number < STATE_BLOCK_COUNT)
-        await self._record_block(session, block)
+        await self._index_block(session, block, block_update)
         return not is_behind
+
+    async def _index_block(self, session: AsyncSession, block: Block, block_update: BlockUpdate) -> None:
+        depth = block_update.block.number - block.number
+        logs = block_update.logs if depth == 0 else await self._node.get_block_logs(block.hash)
+        contents = await fetch_block_contents(self._node, block, logs)
+        await self._record_transfers(session, contents, has_state=depth < STATE_BLOCK_COUNT)
+
+        await session.exec(delete(IndexedBlock).where(col(IndexedBlock.number) < block.number - HISTORY_BLOCK_COUNT))
+        session.add(IndexedBlock(number=block.number, hash=block.hash))
 
     async def _record_transfers(self, session: AsyncSession, contents: BlockContents, has_state: bool) -> None:
         block = contents.block
@@ -105,10 +116,6 @@ class TransferIndexer:
 
         session.add_all(transfers)
         await publish_transfer_events(session, {transfer.recipient for transfer in transfers})
-
-    async def _record_block(self, session: AsyncSession, block: Block) -> None:
-        await session.exec(delete(IndexedBlock).where(col(IndexedBlock.number) < block.number - HISTORY_BLOCK_COUNT))
-        session.add(IndexedBlock(number=block.number, hash=block.hash))
 
     async def _lock_tracked_addresses(self, session: AsyncSession, contents: BlockContents) -> list[TrackedAddress]:
         """Return the addresses that the block mentions, that have no expected balance, or that are next in rotation."""

@@ -8,7 +8,7 @@ from koban.restores.commands import apply_restore
 from koban.restores.service import check_not_restored
 from tests.support.chain import create_address
 from tests.support.orders import sign_order
-from tests.system.trader import store_code
+from tests.support.promo_codes import store_code
 
 RECREATE_TABLE = """
     ALTER TABLE database_identities RENAME TO original_identities;

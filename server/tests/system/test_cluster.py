@@ -10,10 +10,11 @@ from koban.transactions.models import OutgoingTransaction, TransactionStatus
 from tests.support.database_proxy import start_database_proxy
 from tests.support.mail import MailServer
 from tests.support.node_proxy import start_node_proxy
+from tests.support.promo_codes import PAYOUT_AMOUNT
 from tests.support.sockets import connect_socket
 from tests.support.waiting import wait_until
 from tests.system.cluster import Cluster
-from tests.system.trader import PAYOUT_AMOUNT, Trader
+from tests.system.trader import Trader
 
 EXPECTED_OUTCOMES = {"payouts": 1, "fill_notifications": 1, "alert_notifications": 1}
 

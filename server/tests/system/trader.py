@@ -1,36 +1,14 @@
 """A signed-in user with work for the worker: a limit order, a price alert and a redeemed code."""
 
-from datetime import timedelta
-
 from sqlmodel import select
 
 from koban.catalog.contracts import CONTRACTS
-from koban.catalog.tokens import TOKENS_BY_SYMBOL
-from koban.database import get_utc_now
 from koban.notifications.models import Notification
-from koban.redemptions.code_format import generate_code
-from koban.redemptions.models import Code, CodeKind
 from tests.support.orders import fetch_balance, fund_maker, serialize_order, sign_order
+from tests.support.promo_codes import DAI, PAYOUT_AMOUNT, store_code
 
-DAI = TOKENS_BY_SYMBOL["DAI"].address
-PAYOUT_AMOUNT = 25_123_456_789 * 10**9
 START_PRICE_USD = 2_900
 TARGET_PRICE_USD = 3_000
-
-
-async def store_code(session_factory):
-    expires_at = get_utc_now() + timedelta(days=1)
-    code = Code(
-        code=generate_code(),
-        kind=CodeKind.PROMO,
-        token_address=DAI,
-        amount=PAYOUT_AMOUNT,
-        max_uses=1,
-        expires_at=expires_at,
-    )
-    async with session_factory.begin() as session:
-        session.add(code)
-    return code.code
 
 
 class Trader:

@@ -5,6 +5,7 @@ from koban.catalog.contracts import CONTRACTS
 from koban.catalog.erc20 import TRANSFER
 from koban.catalog.tokens import ETHER_ADDRESS
 from koban.transfers import indexer
+from koban.transfers.models import IndexedBlock
 from koban.transfers.subscriptions import hash_subscription_id
 from tests.chain.helpers import ONE_ETHER, encode_ether_swap
 from tests.support.chain import create_address
@@ -183,3 +184,15 @@ async def test_two_workers_record_a_transfer_once(client, chain, wallet, sender,
     await asyncio.gather(index_blocks(), start_indexer()())
 
     assert await fetch_transfers(client, wallet.address) == [(ETHER_ADDRESS, sender.address, 5)]
+
+
+async def test_waits_for_a_node_that_is_behind_the_index(client, chain, sender, session_factory, start_indexer):
+    address = create_address()
+    await fetch_page(client, address)
+    async with session_factory.begin() as session:
+        session.add(IndexedBlock(number=1_000_000, hash="0x"))
+    await chain.send(sender, address, value=5)
+
+    await start_indexer()()
+
+    assert await fetch_transfers(client, address) == []

@@ -13,7 +13,7 @@ beforeAll(() => {
   // The phone is offline: no request completes and no socket opens.
   axios.defaults.adapter = () => new Promise(() => {});
   global.fetch = jest.fn();
-  global.WebSocket = jest.fn(() => ({ close() {} }));
+  global.WebSocket = jest.fn(() => ({ readyState: 0, close() {} }));
   jest.spyOn(AppRegistry, 'registerComponent');
 
   require('../../index');

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -69,23 +69,21 @@ export function UnlockForm({ reason, isForeground, onUnlock, onForgotPin }) {
       disabled={isLockedOut}
       onSubmit={handleSubmit}
     >
-      {lockout.failureCount >= WIPE_OFFER_FAILURE_COUNT && (
-        <Notice
-          title="Can’t get in?"
-          action={{ label: 'Erase and restore', onPress: onForgotPin }}
-          style={styles.wipeOffer}
-        >
-          Start over with your recovery phrase.
-        </Notice>
-      )}
       {isBiometricsEnabled && !isLockedOut && (
         <Button variant="text" icon={biometry.icon} label={`Use ${biometry.name}`} onPress={promptBiometrics} />
       )}
-      <Button variant="text" label="Forgot PIN?" onPress={onForgotPin} />
+      {lockout.failureCount >= WIPE_OFFER_FAILURE_COUNT ? (
+        <View style={styles.wipeOffer}>
+          <Notice title="Can’t get in?">You can start over with your recovery phrase.</Notice>
+          <Button variant="danger" label="Erase and restore" onPress={onForgotPin} />
+        </View>
+      ) : (
+        <Button variant="text" label="Forgot PIN?" onPress={onForgotPin} />
+      )}
     </PinForm>
   );
 }
 
 const styles = StyleSheet.create({
-  wipeOffer: { marginVertical: spacing.md },
+  wipeOffer: { gap: spacing.md, marginTop: spacing.xl },
 });

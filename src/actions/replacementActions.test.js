@@ -1,7 +1,8 @@
 import { parseEther, ZeroAddress } from 'ethers';
+import { createQuote } from '../../test/quotes';
 import { createTransactionFixture, RECIPIENT, USDC } from '../../test/transactions';
 import { TEST_ADDRESS } from '../../test/wallet';
-import { ETHER_ADDRESS, WETH } from '../ethereum/catalog';
+import { ETHER_ADDRESS } from '../ethereum/catalog';
 import { createSwapIntent } from '../ethereum/swapIntent';
 import { selectActivity } from '../slices/activitySelectors';
 import { selectIsReplaceable } from '../slices/transactionsSlice';
@@ -112,26 +113,14 @@ describe('cancel', () => {
 });
 
 describe('a swap', () => {
-  function createQuote(dstAmount) {
-    const amounts = { srcAmount: parseEther('1').toString(), dstAmount };
-    const hops = [{ protocol: 'v3', srcToken: WETH.address, dstToken: USDC.address, fee: 500 }];
-    return {
-      srcToken: ETHER_ADDRESS,
-      dstToken: USDC.address,
-      ...amounts,
-      priceImpactBps: 1,
-      routes: [{ ...amounts, hops }],
-    };
-  }
-
   let id;
   let timeToDeadlineMs;
 
   beforeEach(async () => {
-    const intent = createSwapIntent({ ...createQuote('2900000000'), requestedAt: Date.now() }, 50);
+    const intent = createSwapIntent(createQuote({ dstAmount: 2_900_000_000n }), 50);
     id = await fixture.submitRequest(await fixture.dispatch(prepareTransaction(intent)));
     timeToDeadlineMs = intent.deadline * 1000 - Date.now();
-    chainApi.fetchQuote.mockResolvedValue(createQuote('2800000000'));
+    chainApi.fetchQuote.mockResolvedValue(createQuote({ dstAmount: 2_800_000_000n }));
   });
 
   test('keeps its quote when sped up before the deadline', async () => {

@@ -1,6 +1,6 @@
 import { isPastDeadline } from '../ethereum/intents';
 import { getCurrentAttempt } from '../ethereum/transactionRecord';
-import { resolveStatus } from '../ethereum/transactionStatus';
+import { DROP_TIMEOUT_MS, resolveStatus } from '../ethereum/transactionStatus';
 import {
   selectIsReplaceable,
   selectTrackedTransactions,
@@ -64,7 +64,8 @@ function rebroadcastTransaction(id) {
     const { intent, rawTransaction } = getCurrentAttempt(transaction);
     const now = Date.now();
     const isDue = now - transaction.lastBroadcastAt >= REBROADCAST_INTERVAL_MS;
-    if (isDue && !isPastDeadline(intent, now)) {
+    const isExpired = now - transaction.lastSeenAt >= DROP_TIMEOUT_MS || isPastDeadline(intent, now);
+    if (isDue && !isExpired) {
       dispatch(transactionUpdated({ id, changes: { lastBroadcastAt: now } }));
       await chainApi.broadcastTransaction(rawTransaction);
     }

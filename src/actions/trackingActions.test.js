@@ -107,6 +107,17 @@ describe('unseen transactions', () => {
     expect(chainApi.getPooledTransactions()).toEqual([]);
   });
 
+  test('does not rebroadcast when the app was suspended past the drop timeout during a poll', async () => {
+    await fixture.submitSend();
+    chainApi.clearPool();
+
+    const poll = fixture.trackAfter(0);
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    await poll;
+
+    expect(chainApi.getPooledTransactions()).toEqual([]);
+  });
+
   test('confirms a dropped transaction that a private relay gets mined', async () => {
     const id = await fixture.submitSend();
     const [relayedTransaction] = chainApi.getPooledTransactions();

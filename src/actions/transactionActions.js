@@ -128,22 +128,3 @@ function storeAndBroadcast({ rawTransaction }) {
     }
   };
 }
-
-/** Resolves to the record once it is no longer pending, or to null if `signal` aborts or the wallet is removed. */
-export function waitForTransaction(id, { signal } = {}) {
-  return (dispatch, getState, { store }) =>
-    new Promise(resolve => {
-      const unsubscribe = store.subscribe(checkStatus);
-      signal?.addEventListener('abort', checkStatus);
-      checkStatus();
-
-      function checkStatus() {
-        const transaction = signal?.aborted ? null : selectTransaction(getState(), id);
-        if (transaction?.status !== 'pending') {
-          unsubscribe();
-          signal?.removeEventListener('abort', checkStatus);
-          resolve(transaction ?? null);
-        }
-      }
-    });
-}

@@ -6,7 +6,6 @@ import { ApiError } from '../api/httpClient';
 import { ETHER_ADDRESS } from '../ethereum/catalog';
 import { selectAllTransactions } from '../slices/transactionsSlice';
 import { REBROADCAST_INTERVAL_MS, trackTransactions } from './trackingActions';
-import { waitForTransaction } from './transactionActions';
 
 const REFUSAL = new ApiError('fee_too_low', 'The fee is too low.', 409);
 
@@ -117,23 +116,4 @@ test('refuses to sign an abnormally high fee that was not confirmed', async () =
   chainApi.fetchFees.mockResolvedValue(createFees(900));
 
   await expect(fixture.submitSend()).rejects.toMatchObject({ code: 'high_fee_unconfirmed' });
-});
-
-describe('waitForTransaction', () => {
-  test('resolves to the confirmed record', async () => {
-    const result = fixture.dispatch(waitForTransaction(await fixture.submitSend()));
-
-    await fixture.mineAndTrack();
-
-    await expect(result).resolves.toMatchObject({ status: 'confirmed' });
-  });
-
-  test('resolves to null when aborted', async () => {
-    const controller = new AbortController();
-    const result = fixture.dispatch(waitForTransaction(await fixture.submitSend(), { signal: controller.signal }));
-
-    controller.abort();
-
-    await expect(result).resolves.toBeNull();
-  });
 });

@@ -26,9 +26,10 @@ export function buildActivity(wallet, { transactions, transfers, redemptions, or
     ...orders.filter(({ maker, status }) => maker === wallet.address && status === 'filled').map(convertFill),
   ];
   const listedHashes = new Set([...transactions, ...payouts].map(entry => entry.hash));
+  const stipendHashes = new Set(redemptions.map(redemption => redemption.stipendTxHash).filter(Boolean));
   const incomingEntries = transfers
     .filter(transfer => transfer.hash === null || !listedHashes.has(transfer.hash))
-    .map(transfer => convertTransfer(transfer, payouts))
+    .map(transfer => ({ ...convertTransfer(transfer, payouts), isStipend: stipendHashes.has(transfer.hash) }))
     .filter(entry => BigInt(entry.amountOut) > 0n);
 
   return [...transactions, ...payouts, ...incomingEntries]

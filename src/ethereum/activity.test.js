@@ -52,6 +52,14 @@ test('lists a redemption instead of its transfer', () => {
   expect(listEntries({ transfers: [TRANSFER], redemptions: [REDEMPTION] })).toMatchObject([{ kind: 'redeem' }]);
 });
 
+test('marks the ether that came with a gift card', () => {
+  const redemptions = [{ ...REDEMPTION, txHash: '0x02', stipendTxHash: TRANSFER.hash }];
+
+  const entries = listEntries({ transfers: [TRANSFER], redemptions });
+
+  expect(entries).toContainEqual(expect.objectContaining({ kind: 'receive', isStipend: true }));
+});
+
 test('lists a fill instead of its transfer', () => {
   expect(listEntries({ transfers: [TRANSFER], orders: [ORDER] })).toMatchObject([{ kind: 'fill' }]);
 });

@@ -8,7 +8,7 @@ const REPLACEMENT_FEE_PERCENT = 110n;
 const HIGH_FEE_WEI = parseEther('0.01');
 const HIGH_PRIORITY_FEE_PER_GAS = parseUnits('25', 'gwei');
 
-export function addGasMargin(gasEstimate) {
+function addGasMargin(gasEstimate) {
   return (BigInt(gasEstimate) * GAS_LIMIT_PERCENT) / 100n;
 }
 
@@ -37,12 +37,12 @@ function calculateCap(capName, marketCaps, replacedCaps) {
     .reduce((highestCap, cap) => (cap > highestCap ? cap : highestCap), BigInt(marketCaps[capName]));
 }
 
-export function calculateExpectedFee(gasEstimate, fees, speed = 'normal') {
-  return BigInt(calculateFeeFields(gasEstimate, fees, speed).feeWei);
+export function calculateExpectedFee(gasEstimate, fees) {
+  return BigInt(calculateFeeFields(gasEstimate, fees, 'normal').feeWei);
 }
 
-export function calculateMaxFee(gasEstimate, fees, speed = 'normal') {
-  return BigInt(calculateFeeFields(gasEstimate, fees, speed).maxFeeWei);
+export function calculateMaxFee(gasEstimate, fees) {
+  return BigInt(calculateFeeFields(gasEstimate, fees, 'normal').maxFeeWei);
 }
 
 /** Returns `balance` less `reservedAmount`, or zero if the balance does not cover it. */

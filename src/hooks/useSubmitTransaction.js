@@ -10,21 +10,20 @@ export const HighFeeContext = createContext(null);
 
 /**
  * Returns a function that takes a reviewed request through the high-fee confirmation and the PIN, and submits it. It
- * resolves to the record's id, or to null if the user cancels. `signer` skips the PIN, for a later step of one confirmed
- * action. `beforeSign` runs after the prompts, and throws to stop the submission.
+ * resolves to the record's id, or to null if the user cancels. `beforeSign` runs after the prompts, and throws to stop
+ * the submission.
  */
 export function useSubmitTransaction() {
   const dispatch = useDispatch();
   const confirmHighFee = useContext(HighFeeContext);
   const { requestSigner } = useUnlock();
 
-  return async function submitRequest(request, { signer: providedSigner, beforeSign } = {}) {
+  return async function submitRequest(request, { beforeSign } = {}) {
     const needsFeeConfirmation = isHighFee(request);
     if (needsFeeConfirmation && !(await confirmHighFee(request))) {
       return null;
     }
-    const signer =
-      providedSigner ?? (await requestSigner(request.walletId, { reason: describeIntent(request.intent) }));
+    const signer = await requestSigner(request.walletId, { reason: describeIntent(request.intent) });
     if (!signer) {
       return null;
     }

@@ -29,14 +29,13 @@ export const connectionSlice = createSlice({
   selectors: {
     selectIsOffline: state => !state.hasNetwork || !state.isServerReachable,
     selectIsSocketOpen: state => state.isSocketOpen,
-    selectIsForeground: state => state.isForeground,
     selectCanSync: state => state.isForeground && state.hasNetwork,
   },
 });
 
 export const { connectivityChanged, reachabilityChanged, socketStatusChanged, foregroundChanged } =
   connectionSlice.actions;
-export const { selectIsOffline, selectIsSocketOpen, selectIsForeground, selectCanSync } = connectionSlice.selectors;
+export const { selectIsOffline, selectIsSocketOpen, selectCanSync } = connectionSlice.selectors;
 
 /** Returns a listener predicate that matches a frame containing any of `eventTypes`. */
 export function matchEvent(...eventTypes) {

@@ -50,6 +50,7 @@ export function getEntrySubtitle(entry, addressNames) {
     case 'send':
       return `To ${getName(entry.to)}`;
     case 'receive':
+      if (entry.isStipend) return 'Gift for network fees';
       if (entry.isMint) return 'Newly issued';
       return entry.from ? `From ${getName(entry.from)}` : 'From an unknown sender';
     case 'approve':

@@ -44,9 +44,12 @@ async function sendTransfer(page, form) {
 
 /** Empties the node's pool and moves the app's clock past the drop timeout. Mining must be paused. */
 async function dropPendingTransactions(page, chain) {
+  // Until the clock moves, a poll could rebroadcast the transaction.
+  await page.route('**/chain/broadcast', route => route.fulfill({ status: 503 }));
   await chain.provider.send('anvil_dropAllTransactions', []);
   await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + PAST_DROP_TIMEOUT_MS);
   await expect(getVisibleText(page, 'Dropped')).toBeVisible();
+  await page.unroute('**/chain/broadcast');
 }
 
 async function scanCode(page, text) {

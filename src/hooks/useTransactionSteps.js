@@ -68,6 +68,7 @@ export function useTransactionSteps(steps) {
     statuses: transactionStatuses.map(getStepStatus),
     nextStep,
     request: preparation.data,
+    hasStarted: submission.isRunning || transactionStatuses[0] !== undefined,
     isSubmitting: submission.isRunning,
     isBusy: isPreparing || submission.isRunning || nextStatus === 'pending',
     error: getError(),

@@ -23,7 +23,7 @@ const test = baseTest.extend({
   /** A funded account that sends the app's intents. */
   trader: async ({ chain, request, server }, use) => {
     const { address } = Wallet.createRandom();
-    // Each batch of transactions is mined explicitly.
+    // While mining is paused, each batch of transactions is mined at once.
     await chain.pauseMining();
     await chain.provider.send('anvil_impersonateAccount', [address]);
     await chain.fund(address, { ETH: '100' });

@@ -1,13 +1,10 @@
 """Chooses the routes of a swap, and splits the input where that gains more than its gas."""
 
 import math
-from collections.abc import Sequence
-from operator import attrgetter
-from typing import NamedTuple
 
 from koban.pools.gas import MAX_SWAP_GAS, V2_HOP_GAS
 from koban.pools.graph import Hop, PoolGraph
-from koban.quotes.route import Route, calculate_net_output, simulate_route
+from koban.quotes.route import Route, calculate_net_output, simulate_route, sum_outputs
 from koban.quotes.search import find_best_route
 
 MAX_ROUTE_COUNT = 3
@@ -15,13 +12,6 @@ MAX_ROUTE_COUNT = 3
 PART_COUNT = 20
 # An additional route is chosen by its result for a fifth of the input.
 PROBE_DIVISOR = 5
-
-
-class Increment(NamedTuple):
-    """What a route would gain from one more part of the input. `route` is None if it cannot take that part."""
-
-    added_output: int
-    route: Route | None
 
 
 def plan_routes(graph: PoolGraph, src_token: str, dst_token: str, src_amount: int) -> list[Route]:
@@ -39,7 +29,7 @@ def plan_routes(graph: PoolGraph, src_token: str, dst_token: str, src_amount: in
         additional_route = find_best_route(graph, src_token, dst_token, src_amount // PROBE_DIVISOR, used_pools)
         if additional_route is None:
             break
-        split_routes = _allocate_input([route.hops for route in (*routes, additional_route)], src_amount)
+        split_routes = _add_route(routes, additional_route.hops, src_amount // PART_COUNT)
         if not _is_improvement(split_routes, routes, dst_per_gas):
             break
         routes = split_routes
@@ -51,32 +41,36 @@ def _sum_impact_losses(routes: list[Route]) -> float:
     return sum(route.src_amount * math.prod(hop.max_rate for hop in route.hops) - route.dst_amount for route in routes)
 
 
-def _allocate_input(paths: Sequence[tuple[Hop, ...]], src_amount: int) -> list[Route]:
-    """Give each part to the path where it adds the most output, which is optimal because output is concave in input."""
-    part_amount, remainder = divmod(src_amount, PART_COUNT)
-    routes = [Route(hops, src_amount=0, dst_amount=0, gas=0) for hops in paths]
-    routes[-1] = routes[-1]._replace(src_amount=remainder)
-    increments = [_simulate_increment(route, part_amount) for route in routes]
+def _add_route(routes: list[Route], hops: tuple[Hop, ...], part_amount: int) -> list[Route]:
+    """Move parts of the input to a new route along `hops` for as long as that raises the total output.
 
-    for _ in range(PART_COUNT):
-        best_increment = max(increments, key=attrgetter("added_output"))
-        if best_increment.route is None:
-            return []
-        index = increments.index(best_increment)
-        routes[index] = best_increment.route
-        increments[index] = _simulate_increment(best_increment.route, part_amount)
-    return [route for route in routes if route.src_amount > 0]
+    Output is concave in input, so the first maximum is the global one.
+    """
+    split_routes = [*routes, Route(hops, src_amount=0, dst_amount=0, gas=0)]
+    while True:
+        candidates = [_move_part(split_routes, index, part_amount) for index in range(len(split_routes) - 1)]
+        best_candidate = max(candidates, key=sum_outputs, default=[])
+        if sum_outputs(best_candidate) <= sum_outputs(split_routes):
+            return split_routes
+        split_routes = best_candidate
 
 
-def _simulate_increment(route: Route, part_amount: int) -> Increment:
-    larger_route = simulate_route(route.hops, route.src_amount + part_amount)
-    return Increment(larger_route.dst_amount - route.dst_amount if larger_route else -1, larger_route)
+def _move_part(routes: list[Route], index: int, part_amount: int) -> list[Route]:
+    """Return `routes` with one part moved from `index` to the last route, or [] if that route cannot take it."""
+    source, target = routes[index], routes[-1]
+    # A route's last part includes the remainder of the division into parts.
+    moved_amount = part_amount if source.src_amount >= 2 * part_amount else source.src_amount
+    reduced_source = simulate_route(source.hops, source.src_amount - moved_amount)
+    enlarged_target = simulate_route(target.hops, target.src_amount + moved_amount)
+    if reduced_source is None or enlarged_target is None:
+        return []
+    moved_routes = [*routes[:index], reduced_source, *routes[index + 1 : -1], enlarged_target]
+    return [route for route in moved_routes if route.src_amount > 0]
 
 
 def _is_improvement(split_routes: list[Route], current_routes: list[Route], dst_per_gas: float) -> bool:
     return (
-        len(split_routes) > 1
-        and all(route.dst_amount > 0 for route in split_routes)
+        all(route.dst_amount > 0 for route in split_routes)
         and sum(route.gas for route in split_routes) <= MAX_SWAP_GAS
         and calculate_net_output(split_routes, dst_per_gas) > calculate_net_output(current_routes, dst_per_gas)
     )

@@ -25,6 +25,10 @@ def simulate_route(hops: tuple[Hop, ...], src_amount: int) -> Route | None:
     return Route(hops, src_amount, amount, total_gas)
 
 
+def sum_outputs(routes: Sequence[Route]) -> int:
+    return sum(route.dst_amount for route in routes)
+
+
 def calculate_net_output(routes: Sequence[Route], dst_per_gas: float) -> float:
     """Return the output less the cost of gas. `dst_per_gas` is the gas price in base units of the output token."""
     return sum(route.dst_amount - route.gas * dst_per_gas for route in routes)

@@ -7,7 +7,7 @@ from koban.pools.fees import FEE_DENOMINATOR
 from koban.pools.gas import TRANSACTION_GAS, WRAP_GAS
 from koban.pools.graph import Hop, PoolGraph
 from koban.quotes.planner import plan_routes
-from koban.quotes.route import Route
+from koban.quotes.route import Route, sum_outputs
 from koban.quotes.schemas import Quote, QuoteHop, QuoteRoute
 
 BPS_DENOMINATOR = 10_000
@@ -32,7 +32,7 @@ def create_quote(graph: PoolGraph, src_token: str, dst_token: str, src_amount: i
         routes, dst_amount, price_impact_bps = [], src_amount, 0
     else:
         routes = _find_best_routes(graph, pool_src_token, pool_dst_token, src_amount)
-        dst_amount = sum(route.dst_amount for route in routes)
+        dst_amount = sum_outputs(routes)
         market_rate = graph.valuations[pool_src_token].rate / graph.valuations[pool_dst_token].rate
         price_impact_bps = _calculate_price_impact_bps(routes, market_rate)
 
@@ -67,7 +67,7 @@ def _calculate_price_impact_bps(routes: list[Route], market_rate: float) -> int:
     input_after_fees = sum(
         route.src_amount * math.prod(1 - hop.pool.fee / FEE_DENOMINATOR for hop in route.hops) for route in routes
     )
-    price_impact = 1 - sum(route.dst_amount for route in routes) / (input_after_fees * market_rate)
+    price_impact = 1 - sum_outputs(routes) / (input_after_fees * market_rate)
     return max(0, round(price_impact * BPS_DENOMINATOR))
 
 

@@ -14,8 +14,8 @@ function getRouterAllowance(chain, owner, symbol) {
 /** Approves from outside the app. */
 async function setAllowance(chain, { privateKey, symbol, amount, spender = CONTRACTS.swapRouter02 }) {
   const token = new Contract(getTokenBySymbol(symbol).address, TOKEN_ABI, new Wallet(privateKey, chain.provider));
-  await token.approve(spender, amount);
-  await chain.mine();
+  const { hash } = await token.approve(spender, amount);
+  await expect.poll(() => chain.provider.getTransactionReceipt(hash)).not.toBeNull();
 }
 
 function getButton(page, name) {

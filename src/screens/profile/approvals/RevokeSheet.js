@@ -35,7 +35,7 @@ export function RevokeSheet({ approval, onClose }) {
             <OrderFundingWarning tokenAddress={approval.token.address} isRevoking />
           )}
           <NetworkFeeRow feeWei={flow.request?.feeWei} />
-          {flow.statuses[0] === 'current' && <QueueNotice />}
+          {!flow.hasStarted && <QueueNotice />}
           <ActionError error={flow.error} />
         </>
       )}

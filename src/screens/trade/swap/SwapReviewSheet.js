@@ -37,7 +37,7 @@ export function SwapReviewSheet({ review, onChange, onClose, onSubmitted }) {
       onHide={refresh.clearError}
     >
       {review && <ReviewFigures quote={review.quote} slippageBps={review.slippageBps} feeWei={remainingFeeWei} />}
-      {flow.statuses[0] === 'current' && <QueueNotice />}
+      {!flow.hasStarted && <QueueNotice />}
       {steps.length > 1 && <StepList steps={steps} statuses={flow.statuses} />}
     </Sheet>
   );

@@ -32,6 +32,7 @@ async function runStack() {
   try {
     await raceWithFailure(stopRequested, stack.failure);
   } finally {
+    console.log('Saving the chain and stopping.');
     await stack.stop();
   }
 }

@@ -33,6 +33,11 @@ export function formatExactPrice(rate, view) {
   return exactPriceFormat.format(convertRateToPrice(rate, view));
 }
 
+/** Turns a formatted figure into the text of an input. */
+export function removeGrouping(text) {
+  return text.replace(/,/g, '');
+}
+
 export function formatOrderTime(time) {
   return `${formatDate(time)}, ${formatTime(time)}`;
 }

@@ -149,6 +149,14 @@ test('an open order on other screens', async ({ app, capture, chain, page, stack
   await capture('warning-revoke');
 
   await app.restart();
+  await app.openTab('Profile');
+  await page.getByRole('button', { name: /^Wallets/ }).click();
+  await page.getByRole('button', { name: /Main wallet/ }).click();
+  await getButton(page, 'Remove wallet').click();
+  await expect(page.getByText('Your open limit order can still fill.')).toBeVisible();
+  await capture('warning-remove-wallet');
+
+  await app.restart();
   await app.openTab('Markets');
   await openToken(page, 'ETH');
   await expect(page.getByRole('slider', { name: 'Price chart' })).toBeVisible();

@@ -8,6 +8,7 @@ from sqlmodel import col
 
 from koban.database import SessionFactory, get_utc_now
 from koban.node.client import NodeClient
+from koban.node.errors import RpcError
 from koban.node.fees import Fees, fetch_fees
 from koban.node.simulation import RevertError
 from koban.orders.funding import OrderNotFillableError, check_funding, fetch_funding
@@ -103,7 +104,9 @@ class OrderExecutor:
         """Return the fill's gas limit."""
         try:
             gas_limit = await self._sender.estimate_gas(request)
-        except RevertError as error:
+        except (RevertError, RpcError) as error:
+            # A node's error that is specific to this order must not end the pass for the others.
+            logger.info("fill_simulation_failed", error=type(error).__name__)
             raise OrderNotFillableError(OrderStatus.OPEN, StatusReason.FILL_FAILED) from error
         if gas_limit > MAX_GAS_MULTIPLE * (quote.gas_estimate + SETTLEMENT_GAS):
             raise OrderNotFillableError(OrderStatus.OPEN, StatusReason.FILL_FAILED)

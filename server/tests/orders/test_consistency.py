@@ -5,13 +5,12 @@ from unittest.mock import AsyncMock
 
 import pytest
 
-from koban.catalog.abi import ContractFunction
 from koban.node.types import Call
 from koban.orders.outcomes import MAX_FAILED_FILL_COUNT
 from koban.orders.settlement import IS_NONCE_USED
 from tests.support.orders import serialize_order
+from tests.support.tokens import SET_BLOCKED
 
-SET_BLOCKED = ContractFunction("setBlocked", ["address", "bool"])
 HIGH_FEE_CAPS = {"maxFeePerGas": 10**12, "maxPriorityFeePerGas": 10**12}
 
 

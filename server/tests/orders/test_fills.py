@@ -118,8 +118,13 @@ async def test_unmined_fill_keeps_next_order_from_being_signed(
     assert len(await list_transactions()) == 1
 
 
-async def test_order_of_delisted_token_does_not_block_others(worker, store_order, get_status):
-    await store_order(is_funded=False, src_token="0x" + "11" * 20)
+@pytest.mark.parametrize(
+    "fields",
+    [{"src_token": "0x" + "11" * 20}, {"src_amount": 2**256 - 1, "target_rate": 1}, {"target_rate": 2**256 - 1}],
+    ids=["delisted_token", "largest_amount", "largest_rate"],
+)
+async def test_unfillable_order_does_not_block_others(worker, store_order, get_status, fields):
+    await store_order(is_funded=False, **fields)
     order = await store_order()
 
     await worker.fill_orders()

@@ -6,9 +6,9 @@ from koban.orders import executor
 from koban.orders.models import StatusReason
 from tests.support.chain import create_address
 from tests.support.orders import set_allowance
+from tests.support.tokens import SET_BLOCKED
 
 INVALIDATE_NONCE = ContractFunction("invalidateNonce", ["uint256"])
-SET_BLOCKED = ContractFunction("setBlocked", ["address", "bool"])
 USDT_ORDER = {"sell": "USDT", "amount": 100, "price": 0.9}
 # PUSH3 0x100000, MLOAD, STOP: expands memory to 1 MB, for 2.2 million gas.
 GAS_CONSUMING_CODE = "0x621000005100"

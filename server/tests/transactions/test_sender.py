@@ -3,14 +3,13 @@ import asyncio
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from koban.catalog.abi import ContractFunction
 from koban.catalog.erc20 import TRANSFER
 from koban.catalog.tokens import TOKENS_BY_SYMBOL
 from koban.node.client import open_node
 from koban.transactions.sender import REPLACEMENT_DELAY_BLOCKS, TransactionRequest
 from tests.support.chain import create_address
+from tests.support.tokens import SET_BLOCKED
 
-SET_BLOCKED = ContractFunction("setBlocked", ["address", "bool"])
 USDC = TOKENS_BY_SYMBOL["USDC"].address
 
 

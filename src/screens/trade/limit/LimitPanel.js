@@ -17,5 +17,15 @@ export function LimitPanel({ pair, prefill, onChangePair, onChangeTab }) {
       </ScreenBody>
     );
   }
-  return <LimitForm pair={pair} prefill={prefill} onChangePair={onChangePair} onPlaced={() => onChangeTab('orders')} />;
+
+  // Route parameters outlive a change of pair, and their base units mean nothing for other tokens.
+  const isPrefillForPair = prefill?.srcToken === pair.srcToken.address && prefill.dstToken === pair.dstToken.address;
+  return (
+    <LimitForm
+      pair={pair}
+      prefill={isPrefillForPair ? prefill : undefined}
+      onChangePair={onChangePair}
+      onPlaced={() => onChangeTab('orders')}
+    />
+  );
 }

@@ -8,7 +8,7 @@ import { ETHER, getTokenBySymbol } from '../../../ethereum/catalog';
 import { encodeApprove } from '../../../ethereum/erc20';
 import { buildOrderTypedData } from '../../../ethereum/order';
 import { Routes } from '../../../navigation/routes';
-import { connectivityChanged } from '../../../slices/connectionSlice';
+import { connectivityChanged, eventsReceived } from '../../../slices/connectionSlice';
 import { TradeScreen } from '../TradeScreen';
 
 jest.useFakeTimers();
@@ -153,4 +153,18 @@ test('approves later orders too when the user chooses it', async () => {
   expect(chainApi.getPooledTransactions()).toMatchObject([
     { data: encodeApprove(config.settlementAddress, MaxUint256) },
   ]);
+});
+
+test('asks for a new approval right after a fill spent the previous one', async () => {
+  const openOrder = { srcToken: USDC.address, dstToken: ETHER.address, srcAmount: '3000000000' };
+  const { chainApi, config, fakeApi, store } = await renderLimitPanel({ orders: [openOrder] });
+  await enterOrder(PURCHASE);
+
+  const { id } = fakeApi.state.orders.pop();
+  chainApi.setAllowance(TEST_ADDRESS, config.settlementAddress, USDC.address, 0n);
+  await act(async () => store.dispatch(eventsReceived([{ type: 'order', id, status: 'filled' }])));
+  await advanceTime();
+  await pressButton('Review order');
+
+  expect(getButton('Approve USDC')).toBeOnTheScreen();
 });

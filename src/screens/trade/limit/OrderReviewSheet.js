@@ -33,7 +33,7 @@ export function OrderReviewSheet({ review, onClose, onPlaced }) {
       onHide={resetReview}
     >
       {review && <ReviewFigures review={review} flow={flow} />}
-      {flow.statuses[0] === 'current' && !flow.isBusy && <QueueNotice />}
+      {steps.length > 0 && !flow.hasStarted && <QueueNotice />}
       {steps.length > 0 && (
         <StepList steps={[...steps, SIGN_STEP]} statuses={[...flow.statuses, flow.nextStep ? 'upcoming' : 'current']} />
       )}

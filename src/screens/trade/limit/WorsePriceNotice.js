@@ -9,6 +9,7 @@ import { convertRateToPrice, createPriceView, getPriceTokens } from '../../../et
 import { navigateToTab, Routes } from '../../../navigation/routes';
 import { selectPrice } from '../../../slices/pricesSlice';
 import { formatPrice } from '../../../utils/format';
+import { removeGrouping } from '../../../utils/orderText';
 
 /** Explains why a target that the market has passed is refused, and offers the two things that it may have meant. */
 export function WorsePriceNotice({ pair, amount, targetRate }) {
@@ -23,7 +24,7 @@ export function WorsePriceNotice({ pair, amount, targetRate }) {
   }
 
   function openAlertForm() {
-    const target = formatPrice(convertRateToPrice(targetRate, view) * quoteTokenPrice).replace(/,/g, '');
+    const target = removeGrouping(formatPrice(convertRateToPrice(targetRate, view) * quoteTokenPrice));
     const direction = view.isInverted ? 'above' : 'below';
     navigation.navigate(Routes.ALERTS, { tokenAddress: baseToken.address, direction, target });
   }

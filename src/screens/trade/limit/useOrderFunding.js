@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ETHER, WETH } from '../../../ethereum/catalog';
 import { calculateRemainder } from '../../../ethereum/fees';
@@ -19,6 +20,13 @@ export function useOrderFunding(srcToken) {
   const committedAmount = useSelector(state =>
     selectCommittedAmount(state, selectActiveWallet(state)?.address, soldToken.address),
   );
+
+  // A fill lowers the allowance too. With the old value, the next order would skip an approval that it needs.
+  const [previousCommittedAmount, setPreviousCommittedAmount] = useState(committedAmount);
+  if (committedAmount !== previousCommittedAmount) {
+    setPreviousCommittedAmount(committedAmount);
+    approval.refresh();
+  }
 
   const unusedWeth = srcToken === ETHER ? calculateRemainder(wethBalance, committedAmount) : 0n;
   return {

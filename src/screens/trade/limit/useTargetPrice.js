@@ -6,12 +6,8 @@ import {
   validateTargetPrice,
 } from '../../../ethereum/orderPrice';
 import { formatPrice } from '../../../utils/format';
-import { formatExactPrice } from '../../../utils/orderText';
+import { formatExactPrice, removeGrouping } from '../../../utils/orderText';
 import { useMarketRate } from '../useMarketRate';
-
-function removeGrouping(text) {
-  return text.replace(/,/g, '');
-}
 
 /** The target price of `pair`: typed, chosen as a distance from the market, or taken from `prefill.targetRate`. */
 export function useTargetPrice(pair, prefill) {

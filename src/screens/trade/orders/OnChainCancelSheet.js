@@ -61,7 +61,7 @@ export function OnChainCancelSheet({ order, isVisible, onClose }) {
         <DetailRow label="Order" value={describeOrder(order)} />
         {!isAlreadyClosed && <NetworkFeeRow feeWei={flow.request?.feeWei} />}
       </View>
-      {!flow.isBusy && <QueueNotice />}
+      {!flow.hasStarted && <QueueNotice />}
     </Sheet>
   );
 }

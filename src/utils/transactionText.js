@@ -1,5 +1,6 @@
 import { MaxUint256 } from 'ethers';
 import { ETHER, getToken } from '../ethereum/catalog';
+import { createPriceView, getPriceTokens } from '../ethereum/orderPrice';
 import { convertToFloat, formatExactAmount, formatPrice, formatTokenAmount, MISSING_VALUE } from './format';
 
 const FEE_DIGIT_COUNT = 3;
@@ -33,11 +34,13 @@ export function formatExactAmountWithSymbol(amount, tokenAddress) {
   return `${formatExactAmount(amount, decimals)} ${symbol}`;
 }
 
-/** For example "1 ETH = 2,944.01 USDC". */
-export function formatExchangeRate({ fromToken, toToken, amountIn, amountOut }) {
-  const [source, destination] = [getToken(fromToken), getToken(toToken)];
-  const rate = convertToFloat(amountOut, destination.decimals) / convertToFloat(amountIn, source.decimals);
-  return `1 ${source.symbol} = ${formatPrice(rate)} ${destination.symbol}`;
+/** For example "1 ETH = 2,944.01 USDC": in the direction that orders and charts use, unless `isReversed`. */
+export function formatExchangeRate({ fromToken, toToken, amountIn, amountOut }, isReversed = false) {
+  const view = createPriceView({ srcToken: getToken(fromToken), dstToken: getToken(toToken) });
+  const isInverted = view.isInverted !== isReversed;
+  const { baseToken, quoteToken } = getPriceTokens({ ...view, isInverted });
+  const rate = convertToFloat(amountOut, view.dstToken.decimals) / convertToFloat(amountIn, view.srcToken.decimals);
+  return `1 ${baseToken.symbol} = ${formatPrice(isInverted ? 1 / rate : rate)} ${quoteToken.symbol}`;
 }
 
 /** Formats a fee in ether, rounded up to three significant digits. */

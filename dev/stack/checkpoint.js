@@ -1,6 +1,7 @@
 // Keeps the development database consistent with the local chain. A clean shutdown records the chain's last block. If
 // the next start cannot find that block, the chain was reseeded or not saved, and rows derived from it are invalid.
-const { runSql } = require('./database');
+const { parseDatabaseUrl, runSql } = require('./database');
+const { SetupError } = require('./SetupError');
 
 /** The tables whose rows do not depend on the chain. */
 const PRESERVED_TABLES = [
@@ -13,30 +14,51 @@ const PRESERVED_TABLES = [
   'watch_items',
 ];
 
-// The checkpoint is a schema comment, so that the database has no table that the migrations lack.
-async function readCheckpoint(databaseUrl) {
-  const [[comment]] = await runSql(databaseUrl, "SELECT obj_description('public'::regnamespace, 'pg_namespace')");
-  return comment?.match(/^0x[0-9a-f]{64}$/)?.[0];
+/** The database's comment is this marker, followed by the checkpoint. A table would differ from the migrations. */
+const DEV_MARKER = 'koban-dev:';
+
+async function readComment(databaseUrl) {
+  const statement = "SELECT shobj_description(oid, 'pg_database') FROM pg_database WHERE datname = current_database()";
+  const [[comment]] = await runSql(databaseUrl, statement);
+  return comment ?? '';
+}
+
+function writeCheckpoint(databaseUrl, blockHash) {
+  const { name } = parseDatabaseUrl(databaseUrl);
+  return runSql(databaseUrl, `COMMENT ON DATABASE "${name}" IS '${DEV_MARKER}${blockHash}'`);
+}
+
+async function listTableNames(databaseUrl) {
+  const rows = await runSql(databaseUrl, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
+  return rows.flat();
+}
+
+/** Marks an empty database as the launcher's, and refuses any other that is unmarked, since its rows may matter. */
+async function claimDatabase(databaseUrl) {
+  if ((await readComment(databaseUrl)).startsWith(DEV_MARKER)) return;
+  if ((await listTableNames(databaseUrl)).length > 0) {
+    throw new SetupError('The database has tables that `npm run dev` did not create: set DATABASE_URL to a new one.');
+  }
+  await writeCheckpoint(databaseUrl, '');
 }
 
 async function saveCheckpoint(databaseUrl, chain) {
   const { hash } = await chain.provider.getBlock('latest');
-  await runSql(databaseUrl, `COMMENT ON SCHEMA public IS '${hash}'`);
+  await writeCheckpoint(databaseUrl, hash);
 }
 
 async function deleteChainRows(databaseUrl) {
-  const rows = await runSql(databaseUrl, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
-  const tableNames = rows.flat().filter(tableName => !PRESERVED_TABLES.includes(tableName));
+  const tableNames = (await listTableNames(databaseUrl)).filter(tableName => !PRESERVED_TABLES.includes(tableName));
   await runSql(databaseUrl, `TRUNCATE ${tableNames.map(tableName => `"${tableName}"`).join(', ')}`);
 }
 
-/** Deletes the chain-derived rows unless `chain` contains the checkpoint, and then clears the checkpoint. */
+/** Deletes the chain-derived rows of a claimed database unless `chain` contains its checkpoint, which it clears. */
 async function reconcileDatabase(databaseUrl, chain) {
-  const blockHash = await readCheckpoint(databaseUrl);
+  const blockHash = (await readComment(databaseUrl)).slice(DEV_MARKER.length);
   if (!blockHash || !(await chain.provider.getBlock(blockHash))) {
     await deleteChainRows(databaseUrl);
   }
-  await runSql(databaseUrl, 'COMMENT ON SCHEMA public IS NULL');
+  await writeCheckpoint(databaseUrl, '');
 }
 
-module.exports = { reconcileDatabase, saveCheckpoint };
+module.exports = { claimDatabase, reconcileDatabase, saveCheckpoint };

@@ -1,10 +1,16 @@
 /** @jest-environment node */
 const { id } = require('ethers');
 
-const { reconcileDatabase, saveCheckpoint } = require('./checkpoint');
-const { createDatabaseIfMissing, dropDatabase, generateTemporaryDatabaseUrl, runSql } = require('./database');
+const { claimDatabase, reconcileDatabase, saveCheckpoint } = require('./checkpoint');
+const {
+  createDatabaseIfMissing,
+  dropDatabase,
+  generateTemporaryDatabaseUrl,
+  parseDatabaseUrl,
+  runSql,
+} = require('./database');
 
-let databaseUrl;
+const databaseUrl = generateTemporaryDatabaseUrl();
 
 function createFakeChain(chainName) {
   const head = { hash: id(chainName) };
@@ -17,31 +23,57 @@ async function countRows() {
   return { userCount, orderCount };
 }
 
-beforeEach(async () => {
-  databaseUrl = generateTemporaryDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl);
-  await runSql(databaseUrl, 'CREATE TABLE users AS SELECT 1; CREATE TABLE limit_orders AS SELECT 1');
-  await saveCheckpoint(databaseUrl, createFakeChain('saved'));
+function createTables() {
+  return runSql(databaseUrl, 'CREATE TABLE users AS SELECT 1; CREATE TABLE limit_orders AS SELECT 1');
+}
+
+beforeAll(() => createDatabaseIfMissing(databaseUrl));
+
+afterEach(() => {
+  const { name } = parseDatabaseUrl(databaseUrl);
+  return runSql(databaseUrl, `DROP TABLE users, limit_orders; COMMENT ON DATABASE ${name} IS NULL`);
 });
 
-afterEach(() => dropDatabase(databaseUrl));
+afterAll(() => dropDatabase(databaseUrl));
 
-test('keeps every row when the chain contains the checkpoint', async () => {
-  await reconcileDatabase(databaseUrl, createFakeChain('saved'));
+describe('claimDatabase', () => {
+  test('refuses a database that already had tables', async () => {
+    await createTables();
 
-  expect(await countRows()).toEqual({ userCount: 1, orderCount: 1 });
+    await expect(claimDatabase(databaseUrl)).rejects.toThrow('set DATABASE_URL to a new one');
+  });
+
+  test('accepts a database that it claimed when it was empty', async () => {
+    await claimDatabase(databaseUrl);
+    await createTables();
+
+    await expect(claimDatabase(databaseUrl)).resolves.toBeUndefined();
+  });
 });
 
-test('deletes only chain-derived rows when the chain was reseeded', async () => {
-  await reconcileDatabase(databaseUrl, createFakeChain('reseeded'));
+describe('reconcileDatabase', () => {
+  beforeEach(async () => {
+    await createTables();
+    await saveCheckpoint(databaseUrl, createFakeChain('saved'));
+  });
 
-  expect(await countRows()).toEqual({ userCount: 1, orderCount: 0 });
-});
+  test('keeps every row when the chain contains the checkpoint', async () => {
+    await reconcileDatabase(databaseUrl, createFakeChain('saved'));
 
-test('deletes chain-derived rows after a run that saved no checkpoint', async () => {
-  await reconcileDatabase(databaseUrl, createFakeChain('saved'));
+    expect(await countRows()).toEqual({ userCount: 1, orderCount: 1 });
+  });
 
-  await reconcileDatabase(databaseUrl, createFakeChain('saved'));
+  test('deletes only chain-derived rows when the chain was reseeded', async () => {
+    await reconcileDatabase(databaseUrl, createFakeChain('reseeded'));
 
-  expect(await countRows()).toEqual({ userCount: 1, orderCount: 0 });
+    expect(await countRows()).toEqual({ userCount: 1, orderCount: 0 });
+  });
+
+  test('deletes chain-derived rows after a run that saved no checkpoint', async () => {
+    await reconcileDatabase(databaseUrl, createFakeChain('saved'));
+
+    await reconcileDatabase(databaseUrl, createFakeChain('saved'));
+
+    expect(await countRows()).toEqual({ userCount: 1, orderCount: 0 });
+  });
 });

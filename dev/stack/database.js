@@ -57,4 +57,11 @@ function dropDatabase(databaseUrl) {
   return runMaintenanceSql(databaseUrl, `DROP DATABASE "${parseDatabaseUrl(databaseUrl).name}" WITH (FORCE)`);
 }
 
-module.exports = { DATABASE_URL, createDatabaseIfMissing, dropDatabase, generateTemporaryDatabaseUrl, runSql };
+module.exports = {
+  DATABASE_URL,
+  createDatabaseIfMissing,
+  dropDatabase,
+  generateTemporaryDatabaseUrl,
+  parseDatabaseUrl,
+  runSql,
+};

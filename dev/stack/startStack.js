@@ -6,7 +6,7 @@ const { startConsole } = require('../console/server');
 const { startMailServer } = require('../mail/mailServer');
 const { seedCandles } = require('../market/seedCandles');
 const { startPreview } = require('../preview/server');
-const { reconcileDatabase, saveCheckpoint } = require('./checkpoint');
+const { claimDatabase, reconcileDatabase, saveCheckpoint } = require('./checkpoint');
 const { DATABASE_URL, createDatabaseIfMissing, dropDatabase, generateTemporaryDatabaseUrl } = require('./database');
 const { findFreePorts, getUrls } = require('./ports');
 const { checkPrerequisites } = require('./prerequisites');
@@ -31,7 +31,11 @@ async function startServices({ ports, isInteractive, historySymbols }, cleanups)
 
   const databaseUrl = isInteractive ? DATABASE_URL : generateTemporaryDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
-  if (!isInteractive) cleanups.push(() => dropDatabase(databaseUrl));
+  if (isInteractive) {
+    await claimDatabase(databaseUrl);
+  } else {
+    cleanups.push(() => dropDatabase(databaseUrl));
+  }
 
   const chain = await startChain({
     port: ports.chain,

@@ -1,9 +1,7 @@
 import { MaxUint256 } from 'ethers';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { ETHER_ADDRESS } from '../ethereum/catalog';
-import { selectIsOffline } from '../slices/connectionSlice';
 import { selectPendingTransactions } from '../slices/transactionsSlice';
 import { selectActiveWallet } from '../slices/walletsSlice';
 import { usePolledResource } from './usePolledResource';
@@ -19,8 +17,6 @@ export function useIsAllowanceChanging(token, spender) {
 /** Returns how much of `token` the active wallet lets `spender` take: null while it loads, and while `isChanging`. */
 export function useAllowance(token, spender) {
   const { chainApi } = useServices();
-  const isFocused = useIsFocused();
-  const isOffline = useSelector(selectIsOffline);
   const owner = useSelector(state => selectActiveWallet(state)?.address);
   const isEther = token.address === ETHER_ADDRESS;
   const isChanging = useIsAllowanceChanging(token, spender) && !isEther;
@@ -31,7 +27,7 @@ export function useAllowance(token, spender) {
     }
     return async () => BigInt((await chainApi.fetchAllowances(owner, spender))[token.address]);
   }, [chainApi, owner, spender, token, isEther, isChanging]);
-  const { data, error, reload } = usePolledResource(loadAllowance, { isPaused: !isFocused || isOffline });
+  const { data, error, reload } = usePolledResource(loadAllowance);
 
   return { allowance: isEther ? MaxUint256 : data, isChanging, error, refresh: reload };
 }

@@ -1,4 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectIsOffline } from '../slices/connectionSlice';
 
 const BLOCK_INTERVAL_MS = 12_000;
 const EMPTY_RESULT = { data: null, error: null };
@@ -6,14 +9,18 @@ const EMPTY_RESULT = { data: null, error: null };
 /**
  * Calls the memoized async function `load` after `debounceMs`, and again `intervalMs` after each result.
  * `data` and `error` always belong to the current `load`, and are null while it is null or has no result yet.
- * `lastData` may belong to an earlier `load`. `isPaused` stops the calls and keeps the last result.
+ * `lastData` may belong to an earlier `load`. The calls stop, and the last result stays, while `isPaused`, while the
+ * screen is not focused and while the app is offline.
  */
 export function usePolledResource(load, { intervalMs = BLOCK_INTERVAL_MS, debounceMs = 0, isPaused = false } = {}) {
   const [result, setResult] = useState(EMPTY_RESULT);
   const [reloadCount, incrementReloadCount] = useReducer(count => count + 1, 0);
+  const isFocused = useIsFocused();
+  const isOffline = useSelector(selectIsOffline);
+  const isPolling = !isPaused && isFocused && !isOffline;
 
   useEffect(() => {
-    if (!load || isPaused) {
+    if (!load || !isPolling) {
       return undefined;
     }
     let isCancelled = false;
@@ -34,7 +41,7 @@ export function usePolledResource(load, { intervalMs = BLOCK_INTERVAL_MS, deboun
       isCancelled = true;
       clearTimeout(timer);
     };
-  }, [load, intervalMs, debounceMs, isPaused, reloadCount]);
+  }, [load, intervalMs, debounceMs, isPolling, reloadCount]);
 
   function reload() {
     setResult(EMPTY_RESULT);

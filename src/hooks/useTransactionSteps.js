@@ -8,10 +8,11 @@ import { usePolledResource } from './usePolledResource';
 import { useSubmitTransaction } from './useSubmitTransaction';
 
 /**
- * Takes the user through `steps`, each `{ title, actionLabel, intent, beforeSign }` and each confirmed by its own PIN.
- * A step is simulated once the one before it is mined. Progress is keyed by step object, so keep the objects stable.
+ * Takes the user through `steps`, each `{ title, actionLabel, intent, beforeSign }` and each signed by the wallet
+ * `walletId` after its own PIN. A step is simulated once the one before it is mined. Progress is keyed by step object,
+ * so keep the objects stable.
  */
-export function useTransactionSteps(steps) {
+export function useTransactionSteps(steps, walletId) {
   const dispatch = useDispatch();
   const submitRequest = useSubmitTransaction();
   const [transactionIds, setTransactionIds] = useState(new Map());
@@ -32,8 +33,8 @@ export function useTransactionSteps(steps) {
   });
 
   const loadRequest = useMemo(
-    () => (unsentIntent ? () => dispatch(prepareTransaction(unsentIntent)) : null),
-    [dispatch, unsentIntent],
+    () => (unsentIntent ? () => dispatch(prepareTransaction(unsentIntent, { walletId })) : null),
+    [dispatch, unsentIntent, walletId],
   );
   const preparation = usePolledResource(loadRequest, { isPaused: submission.isRunning });
 
@@ -53,6 +54,9 @@ export function useTransactionSteps(steps) {
   function getError() {
     if (nextStatus === 'failed' || nextStatus === 'dropped') {
       return new AppError('step_failed', `“${nextStep.title}” didn’t go through. Activity has the details.`);
+    }
+    if (nextStatus === 'unknown') {
+      return new AppError('step_unknown', `The result of “${nextStep.title}” is unknown. Check Activity first.`);
     }
     return submission.error ?? preparation.error;
   }

@@ -24,17 +24,17 @@ const TABS = [
 
 const NARROW_TABS = TABS.map(tab => (tab.value === 'all' ? { ...tab, label: 'All' } : tab));
 
-export function MarketsScreen({ navigation, route }) {
+export function MarketsScreen({ navigation }) {
   const isNarrow = useIsNarrow();
   const hasWatchlist = useSelector(state => selectWatchlist(state).length > 0);
-  const [initialTab] = useState(hasWatchlist ? 'watchlist' : 'all');
+  const [selectedTab, setSelectedTab] = useState(hasWatchlist ? 'watchlist' : 'all');
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  const tab = isSearching ? 'all' : (route.params?.tab ?? initialTab);
+  const tab = isSearching ? 'all' : selectedTab;
 
   function selectTab(nextTab) {
     setQuery('');
-    navigation.setParams({ tab: nextTab });
+    setSelectedTab(nextTab);
   }
 
   const alertsButton = (

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { createFakeMarketApi } from '../../../test/fakeMarketApi';
 import { renderScreen } from '../../../test/render';
 import { createTestServices } from '../../../test/services';
@@ -13,19 +14,23 @@ import { MarketsScreen } from './MarketsScreen';
 
 jest.mock('../../components/Text', () => ({ Text: jest.fn(jest.requireActual('../../components/Text').Text) }));
 
+// draggable-flatlist passes dependency arrays to Reanimated's hooks, which ignore them and warn.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
 const PRICES = [
   { priceId: 'wbtc', price: 90_000, change24h: 2 },
   { priceId: 'link', price: 14, change24h: 5 },
   { priceId: 'uni', price: 8, change24h: -3 },
 ];
 
-async function renderMarkets({ tab = 'gainers', watchedSymbols = [], marketApi } = {}) {
+async function renderMarkets({ tab = 'Gainers', watchedSymbols = [], marketApi } = {}) {
   const services = createTestServices({
     marketApi: marketApi ?? createFakeMarketApi({ prices: PRICES }),
     state: { watchlist: { tokenAddresses: watchedSymbols.map(symbol => getTokenBySymbol(symbol).address) } },
   });
   await services.store.dispatch(refreshPrices());
-  await renderScreen(MarketsScreen, { services, params: { tab } });
+  await renderScreen(MarketsScreen, { services });
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name: tab })));
   return services;
 }
 
@@ -85,13 +90,13 @@ test('a star adds the token to the end of the watchlist', async () => {
 });
 
 test('an empty watchlist says how to fill it', async () => {
-  await renderMarkets({ tab: 'watchlist' });
+  await renderMarkets({ tab: 'Watchlist' });
 
   expect(screen.getByText('Star tokens in Markets to follow them')).toBeOnTheScreen();
 });
 
 test('the watchlist can be reordered without dragging', async () => {
-  await renderMarkets({ tab: 'watchlist', watchedSymbols: ['WBTC', 'LINK', 'UNI'] });
+  await renderMarkets({ tab: 'Watchlist', watchedSymbols: ['WBTC', 'LINK', 'UNI'] });
 
   await act(async () => fireEvent.press(screen.getByText('Edit')));
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Move UNI up' })));

@@ -4,7 +4,7 @@ import { renderScreen } from '../../../test/render';
 import { createTestServices } from '../../../test/services';
 import { ApiError } from '../../api/httpClient';
 import { ETHER, WETH, getTokenBySymbol } from '../../ethereum/catalog';
-import { eventsReceived } from '../../slices/connectionSlice';
+import { connectivityChanged, eventsReceived } from '../../slices/connectionSlice';
 import { pricesReceived } from '../../slices/pricesSlice';
 import { PairChartScreen } from './PairChartScreen';
 import { TokenDetailScreen } from './TokenDetailScreen';
@@ -93,6 +93,12 @@ test('a token without a price or history says so and draws nothing', async () =>
   expect(screen.getByText('No price history')).toBeOnTheScreen();
 });
 
+test('a chart with a single candle says when it starts', async () => {
+  await renderChartScreen({ closes: [2900] });
+
+  expect(getChart()).toHaveTextContent(/This chart starts on/);
+});
+
 test('the chart stays when a refetch fails', async () => {
   const { marketApi } = await renderChartScreen();
   marketApi.fetchChart.mockRejectedValue(UNREACHABLE_ERROR);
@@ -111,6 +117,18 @@ test('a range that fails to load shows the cause instead of the previous range',
 
   expect(screen.getByText(UNREACHABLE_ERROR.message)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Price chart')).toBeNull();
+});
+
+test('a range chosen while offline loads on reconnecting', async () => {
+  const { store } = await renderChartScreen();
+  await act(async () => store.dispatch(connectivityChanged(false)));
+  await pressButton('7D');
+  expect(screen.getByText('The chart appears once you reconnect.')).toBeOnTheScreen();
+
+  await act(async () => store.dispatch(connectivityChanged(true)));
+  await advanceTime();
+
+  expect(getChart()).toBeOnTheScreen();
 });
 
 test('chart settings survive a restart', async () => {

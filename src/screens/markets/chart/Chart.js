@@ -2,10 +2,12 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ChartArt } from '../../../components/art/ChartArt';
+import { OfflineArt } from '../../../components/art/OfflineArt';
 import { ErrorState } from '../../../components/ErrorState';
 import { SkeletonBlock } from '../../../components/SkeletonBlock';
 import { StateView } from '../../../components/StateView';
 import { selectChartIndicatorIds, selectChartType } from '../../../slices/chartSlice';
+import { selectIsOffline } from '../../../slices/connectionSlice';
 import { radius, spacing } from '../../../theme/metrics';
 import { ChartCanvas } from './ChartCanvas';
 import { createChartModel } from './chartModel';
@@ -45,8 +47,12 @@ export const Chart = memo(function Chart({ token, quoteToken }) {
 
 function ChartPlaceholder({ isEmpty, error, onRetry }) {
   const { width } = useWindowDimensions();
+  const isOffline = useSelector(selectIsOffline);
   if (isEmpty) {
     return <StateView art={<ChartArt />} title="No price history" message="No prices were recorded in this period." />;
+  }
+  if (isOffline) {
+    return <StateView art={<OfflineArt />} title="You’re offline" message="The chart appears once you reconnect." />;
   }
   if (error) return <ErrorState title="The chart didn’t load" error={error} onRetry={onRetry} />;
   return (

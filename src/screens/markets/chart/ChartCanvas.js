@@ -9,6 +9,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/metrics';
 import { formatPrice } from '../../../utils/format';
 import { CandleLegend, describeSlot } from './CandleLegend';
+import { HistoryStartNote } from './HistoryStartNote';
 import { Pane } from './Pane';
 import { getSlotIndex, getX } from './scales';
 import { TimeAxis } from './TimeAxis';
@@ -64,6 +65,7 @@ export function ChartCanvas({ model, levels }) {
           {model.panes.map(pane => (
             <Pane key={pane.id} pane={pane} plot={plot} levels={pane.id === 'price' ? levels : NO_LEVELS} />
           ))}
+          <HistoryStartNote timeline={timeline} plot={plot} />
           <TimeAxis timeline={timeline} plot={plot} />
           {selectedIndex !== null && <TimeCrosshair timeline={timeline} plot={plot} pointerIndex={pointerIndex} />}
         </View>

@@ -35,7 +35,7 @@ function LevelLine({ level: { label, price, tone }, icon, yScale, paneHeight, pl
   const y = useDerivedValue(() => getY(yScale.get(), price));
   return (
     <HorizontalRule y={y} paneHeight={paneHeight} plotWidth={plotWidth} color={color} dashPattern="5 4" isPinned>
-      <Tag color={color} background={background} icon={icon} style={styles.tag}>
+      <Tag color={color} background={background} icon={icon} style={icon ? styles.edgeTag : styles.lineTag}>
         {label} {formatPrice(price)}
       </Tag>
     </HorizontalRule>
@@ -43,5 +43,7 @@ function LevelLine({ level: { label, price, tone }, icon, yScale, paneHeight, pl
 }
 
 const styles = StyleSheet.create({
-  tag: { marginLeft: 'auto', marginRight: spacing.sm },
+  // The left side is clear of the last price, and the right edge is clear of the legends.
+  lineTag: { marginLeft: spacing.md },
+  edgeTag: { marginLeft: 'auto', marginRight: spacing.sm },
 });

@@ -24,8 +24,7 @@ export function Pane({ pane, plot, levels }) {
   const lineProps = { yScale, paneHeight: pane.height, plotWidth: width };
 
   function isUnderTag(value) {
-    const taggedPrices = pane.id === 'price' ? [plot.lastPrice, ...levelPrices] : [];
-    return taggedPrices.some(price => Math.abs(value - price) * labelYScale.pixelsPerUnit < RULE_HEIGHT);
+    return pane.id === 'price' && Math.abs(value - plot.lastPrice) * labelYScale.pixelsPerUnit < RULE_HEIGHT;
   }
 
   return (

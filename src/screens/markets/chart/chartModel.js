@@ -1,4 +1,5 @@
 import { INDICATORS } from './indicators';
+import { MIN_VISIBLE_SLOT_COUNT } from './scales';
 
 const PRICE_PANE_HEIGHT = 228;
 const VOLUME_PANE_HEIGHT = 36;
@@ -115,6 +116,10 @@ export function createChartModel(chart, type, indicatorIds) {
   // A tick can have opened a candle after `endTime`.
   const slotCount = countSlots(firstTime, Math.max(endTime, candles.at(-1).time));
   const mapToSlots = createSlotMapper(chart, firstTime, slotCount);
+  const firstCandleIndex = countSlots(firstTime, candles[0].time) - 1;
+  // A history that is shorter than the range fills the plot.
+  const historySlotCount = Math.max(slotCount - firstCandleIndex, MIN_VISIBLE_SLOT_COUNT);
+  const defaultSlotCount = Math.min(countSlots(startTime, endTime), historySlotCount);
 
   let height = 0;
   const panes = createPanes(candles, type, indicatorIds, mapToSlots).map(pane => {
@@ -124,7 +129,7 @@ export function createChartModel(chart, type, indicatorIds) {
   });
 
   return {
-    timeline: { firstTime, intervalSeconds, slotCount, rangeSlotCount: countSlots(startTime, endTime) },
+    timeline: { firstTime, intervalSeconds, slotCount, defaultSlotCount, firstCandleIndex },
     slots: mapToSlots(candles),
     lastPrice: candles.at(-1).close,
     panes,

@@ -4,7 +4,7 @@ import { getX, getY } from './scales';
 
 const BAR_WIDTH_RATIO = 0.64;
 const WICK_WIDTH = 1;
-const MIN_BAR_HEIGHT = 1;
+const MIN_BAR_HEIGHT = 2;
 const EMPTY_PATH = 'M0 0';
 
 function round(coordinate) {

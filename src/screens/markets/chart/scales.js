@@ -2,7 +2,7 @@
 
 import { clamp } from 'react-native-reanimated';
 
-const MIN_VISIBLE_SLOT_COUNT = 12;
+export const MIN_VISIBLE_SLOT_COUNT = 12;
 
 /** A viewport shows `slotCount` slots and ends `endOffset` slots before the latest. Both may be fractional. */
 export function clampViewport({ slotCount, endOffset }, totalSlotCount) {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { usePolledResource } from '../../../hooks/usePolledResource';
@@ -14,7 +13,6 @@ const REFETCH_INTERVAL_MS = 30_000;
 /** Returns the chart of `priceId` in the display currency, or in `quotePriceId`. It survives a failed refetch. */
 export function useLiveChart(priceId, quotePriceId) {
   const { marketApi } = useServices();
-  const isFocused = useIsFocused();
   const currency = useSelector(selectCurrency);
   const range = useSelector(selectChartRange);
   const interval = useSelector(selectChartInterval);
@@ -25,7 +23,7 @@ export function useLiveChart(priceId, quotePriceId) {
     const requestedAt = Date.now();
     return { ...(await marketApi.fetchChart({ priceId, quotePriceId, range, interval, currency })), requestedAt };
   }, [marketApi, priceId, quotePriceId, range, interval, currency]);
-  const { data, error, reload } = usePolledResource(load, { intervalMs: REFETCH_INTERVAL_MS, isPaused: !isFocused });
+  const { data, error, reload } = usePolledResource(load, { intervalMs: REFETCH_INTERVAL_MS });
   const [live, setLive] = useState({ load: null, chart: null });
 
   useEffect(() => {

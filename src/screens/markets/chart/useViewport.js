@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { ANIMATION_MS } from '../../../theme/metrics';
 import { createXScale } from './scales';
@@ -7,8 +8,9 @@ import { useMirroredValue } from './useMirroredValue';
  * Holds the visible slots on the UI thread. `xScale` follows every frame of a gesture; `labelXScale` follows in whole
  * slots on the JavaScript thread, where it only chooses the axis labels.
  */
-export function useViewport({ slotCount: totalSlotCount, rangeSlotCount }, plotWidth) {
-  const slotCount = useSharedValue(rangeSlotCount);
+export function useViewport({ slotCount: totalSlotCount, defaultSlotCount }, plotWidth) {
+  const [initialSlotCount] = useState(defaultSlotCount);
+  const slotCount = useSharedValue(initialSlotCount);
   const endOffset = useSharedValue(0);
   const xScale = useDerivedValue(() =>
     createXScale({ slotCount: slotCount.get(), endOffset: endOffset.get() }, totalSlotCount, plotWidth),
@@ -17,12 +19,12 @@ export function useViewport({ slotCount: totalSlotCount, rangeSlotCount }, plotW
   const wholeSlotCount = useDerivedValue(() => Math.round(slotCount.get()));
   const wholeEndOffset = useDerivedValue(() => Math.round(endOffset.get()));
   const labelViewport = {
-    slotCount: useMirroredValue(wholeSlotCount, rangeSlotCount),
+    slotCount: useMirroredValue(wholeSlotCount, initialSlotCount),
     endOffset: useMirroredValue(wholeEndOffset, 0),
   };
 
   function reset() {
-    slotCount.set(withTiming(rangeSlotCount, { duration: ANIMATION_MS }));
+    slotCount.set(withTiming(initialSlotCount, { duration: ANIMATION_MS }));
     endOffset.set(withTiming(0, { duration: ANIMATION_MS }));
   }
 
@@ -31,7 +33,7 @@ export function useViewport({ slotCount: totalSlotCount, rangeSlotCount }, plotW
     endOffset,
     xScale,
     labelXScale: createXScale(labelViewport, totalSlotCount, plotWidth),
-    isMoved: labelViewport.slotCount !== rangeSlotCount || labelViewport.endOffset !== 0,
+    isMoved: labelViewport.slotCount !== initialSlotCount || labelViewport.endOffset !== 0,
     reset,
   };
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { usePolledResource } from '../../../hooks/usePolledResource';
@@ -11,8 +10,7 @@ const NO_STATS = {};
 /** Returns the token's statistics. Every figure is undefined while they are loading or unavailable. */
 export function useMarketStats(priceId) {
   const { marketApi } = useServices();
-  const isFocused = useIsFocused();
   const currency = useSelector(selectCurrency);
   const load = useCallback(() => marketApi.fetchStats(priceId, currency), [marketApi, priceId, currency]);
-  return usePolledResource(load, { intervalMs: REFETCH_INTERVAL_MS, isPaused: !isFocused }).data ?? NO_STATS;
+  return usePolledResource(load, { intervalMs: REFETCH_INTERVAL_MS }).data ?? NO_STATS;
 }

@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { RefreshControl } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { refreshPrices } from '../../../actions/pricesActions';
@@ -7,6 +8,7 @@ import { ChartArt } from '../../../components/art/ChartArt';
 import { SearchArt } from '../../../components/art/SearchArt';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { StateView } from '../../../components/StateView';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useTheme } from '../../../theme/useTheme';
 import { MarketRow } from './MarketRow';
 import { SortHeader } from './SortHeader';
@@ -28,22 +30,24 @@ export function MarketTable({ category, query }) {
   const dispatch = useDispatch();
   const { colors } = useTheme();
   const list = useRef(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { tokens, sort, sortByColumn, refreshOrder } = useMarketTokens(category, query);
+  const refresh = useAsyncAction(async () => {
+    await dispatch(refreshPrices());
+    refreshOrder();
+  });
 
+  useScrollToTop(list);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [sort, query]);
 
-  async function refreshTable() {
-    setIsRefreshing(true);
-    await dispatch(refreshPrices());
-    refreshOrder();
-    setIsRefreshing(false);
-  }
-
   if (tokens.length === 0) {
-    const refreshAction = { label: 'Refresh', variant: 'secondary', isLoading: isRefreshing, onPress: refreshTable };
+    const refreshAction = {
+      label: 'Refresh',
+      variant: 'secondary',
+      isLoading: refresh.isRunning,
+      onPress: refresh.run,
+    };
     return (
       <ScreenBody>
         <StateView {...EMPTY_STATES[category]} action={category === 'all' ? undefined : refreshAction} />
@@ -63,7 +67,7 @@ export function MarketTable({ category, query }) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={
-          <RefreshControl refreshing={isRefreshing} onRefresh={refreshTable} tintColor={colors.textSecondary} />
+          <RefreshControl refreshing={refresh.isRunning} onRefresh={refresh.run} tintColor={colors.textSecondary} />
         }
       />
     </>

@@ -5,18 +5,14 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
-import { LivePrice } from '../../../components/LivePrice';
-import { PriceChange } from '../../../components/PriceChange';
-import { Sparkline } from '../../../components/Sparkline';
 import { TokenLogo } from '../../../components/TokenLogo';
 import { Routes } from '../../../navigation/routes';
 import { selectBalance } from '../../../slices/balancesSlice';
-import { selectChange24h } from '../../../slices/pricesSlice';
 import { selectAreBalancesHidden } from '../../../slices/settingsSlice';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/metrics';
 import { HIDDEN_VALUE, formatTokenAmount } from '../../../utils/format';
-import { useIsNarrow } from '../useIsNarrow';
+import { WatchlistFigures } from './WatchlistFigures';
 
 function selectHoldingText(state, token) {
   const balance = selectBalance(state, token.address);
@@ -28,8 +24,6 @@ function selectHoldingText(state, token) {
 export const WatchlistRow = memo(function WatchlistRow({ token, isDragging, onDragStart }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
-  const change24h = useSelector(state => selectChange24h(state, token.priceId));
   const holdingText = useSelector(state => selectHoldingText(state, token));
 
   return (
@@ -40,15 +34,7 @@ export const WatchlistRow = memo(function WatchlistRow({ token, isDragging, onDr
         left={<TokenLogo token={token} />}
         title={token.symbol}
         subtitle={holdingText}
-        right={
-          <View style={styles.market}>
-            <Sparkline priceId={token.priceId} width={isNarrow ? 36 : 60} height={26} />
-            <View style={[styles.figures, !isNarrow && styles.alignedFigures]}>
-              <LivePrice priceId={token.priceId} variant={isNarrow ? 'secondary' : 'rowTitle'} weight="semibold" />
-              <PriceChange change={change24h} />
-            </View>
-          </View>
-        }
+        right={<WatchlistFigures priceId={token.priceId} />}
         onPress={() => navigation.navigate(Routes.TOKEN_DETAIL, { tokenAddress: token.address })}
         onLongPress={onDragStart}
       />
@@ -72,7 +58,4 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: `0 6px 16px -8px ${colors.backdrop}`,
   },
   content: { flex: 1 },
-  market: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  figures: { alignItems: 'flex-end', gap: 1 },
-  alignedFigures: { minWidth: 92 },
 }));

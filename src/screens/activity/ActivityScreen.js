@@ -1,7 +1,8 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import Download from 'lucide-react-native/icons/download';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { trackTransactions } from '../../actions/trackingActions';
@@ -47,6 +48,8 @@ export function ActivityScreen() {
   const refresh = useAsyncAction(() =>
     Promise.all([dispatch(refreshTransfers(wallet)), dispatch(trackTransactions())]),
   );
+  const list = useRef(null);
+  useScrollToTop(list);
 
   function exportCsv() {
     const fileName = `koban-activity-${wallet.address.slice(0, 8)}-${dayjs().format('YYYY-MM-DD')}.csv`;
@@ -80,6 +83,7 @@ export function ActivityScreen() {
       ) : (
         <FlashList
           key={`${wallet.id}:${filter}`}
+          ref={list}
           data={items}
           keyExtractor={item => item.id}
           getItemType={item => (item.kind === 'day' ? 'heading' : 'row')}

@@ -1,3 +1,4 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useSelector } from 'react-redux';
 import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
@@ -60,6 +61,7 @@ export function ReplacementSheet({ replacement, onClose }) {
       {renderStatus()}
       <Button
         label={texts.confirmLabel}
+        icon={LockKeyhole}
         disabled={!request || !isReplaceable || isOffline}
         isLoading={submission.isRunning}
         onPress={submission.run}

@@ -39,10 +39,12 @@ export function TransactionDetailScreen({ navigation, route }) {
 
   const isTransfer = entry.kind === 'send' || entry.kind === 'receive';
   const isSignedHere = entry.nonce !== undefined;
+  // The footer holds one row of buttons, so the explorer link scrolls with the content while an action is possible.
+  const isActionable = isSignedHere && entry.status !== 'confirmed';
   const footer = hash && (
     <>
       {isSignedHere && <EntryActions entry={entry} />}
-      {explorerButton}
+      {!isActionable && explorerButton}
     </>
   );
 
@@ -53,6 +55,7 @@ export function TransactionDetailScreen({ navigation, route }) {
       <EntryNotice entry={entry} />
       {isSignedHere && entry.status !== 'unknown' && <EntryProgress entry={entry} />}
       <EntryFacts entry={entry} />
+      {isActionable && explorerButton}
       {entry.kind === 'send' && entry.status === 'confirmed' && <SaveRecipientButton address={entry.to} />}
     </Screen>
   );

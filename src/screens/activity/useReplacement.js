@@ -1,18 +1,16 @@
 import { useCallback } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { prepareCancellation, prepareSpeedUp } from '../../actions/replacementActions';
 import { assertQuoteValid } from '../../ethereum/swapRules';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePolledResource } from '../../hooks/usePolledResource';
 import { useSubmitTransaction } from '../../hooks/useSubmitTransaction';
-import { selectIsOffline } from '../../slices/connectionSlice';
 
 const PREPARE_ACTIONS = { speedUp: prepareSpeedUp, cancel: prepareCancellation };
 
 /** Keeps the request that replaces record `id` current, and submits it. */
 export function useReplacement({ id, mode }, onSubmitted) {
   const dispatch = useDispatch();
-  const isOffline = useSelector(selectIsOffline);
   const submitRequest = useSubmitTransaction();
   const submission = useAsyncAction(submitReplacement);
   const loadRequest = useCallback(() => dispatch(PREPARE_ACTIONS[mode](id)), [dispatch, id, mode]);
@@ -20,7 +18,7 @@ export function useReplacement({ id, mode }, onSubmitted) {
     data: request,
     error,
     reload,
-  } = usePolledResource(id ? loadRequest : null, { isPaused: isOffline || submission.isRunning });
+  } = usePolledResource(id ? loadRequest : null, { isPaused: submission.isRunning });
 
   function checkQuoteExpiry() {
     if (request.requotedAt) {

@@ -1,4 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ActionError } from '../../components/ActionError';
@@ -74,6 +75,7 @@ export function SendReviewScreen({ navigation, route }) {
       {renderFooterMessage()}
       <Button
         label="Send now"
+        icon={LockKeyhole}
         disabled={!request || isOffline}
         isLoading={submission.isRunning}
         onPress={submission.run}

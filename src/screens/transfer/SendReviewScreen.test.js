@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { parseEther } from 'ethers';
+import { id as hashText, parseEther } from 'ethers';
 import { createFees } from '../../../test/fakeChainApi';
 import { renderScreen } from '../../../test/render';
 import { createTransactionFixture, RECIPIENT } from '../../../test/transactions';
-import { enterPin } from '../../../test/wallet';
+import { addTestWallet, enterPin, TEST_ADDRESS } from '../../../test/wallet';
 import { ApiError } from '../../api/httpClient';
 import { ETHER_ADDRESS } from '../../ethereum/catalog';
 import { Routes } from '../../navigation/routes';
+import { walletSelected } from '../../slices/walletsSlice';
 import { SendReviewScreen } from './SendReviewScreen';
 
 const FEE_REFRESH_MS = 12_000;
@@ -55,6 +56,20 @@ test('opens Transaction detail after the PIN', async () => {
 
   const [{ hash }] = chainApi.getPooledTransactions();
   expect(getCurrentRoute()).toMatchObject({ name: Routes.TRANSACTION_DETAIL, params: { id: hash } });
+});
+
+test('signs with the wallet that it names after the active wallet changes', async () => {
+  const savings = await addTestWallet(fixture.services, { privateKey: hashText('second wallet'), name: 'Savings' });
+  chainApi.setBalance(savings.address, ETHER_ADDRESS, parseEther('1'));
+  await renderReview();
+  act(() => fixture.dispatch(walletSelected(fixture.wallet.id)));
+  await advanceTime(0);
+  expect(screen.getByText(fixture.wallet.name)).toBeOnTheScreen();
+
+  await pressButton('Send now');
+  await enterPin();
+
+  expect(chainApi.getPooledTransactions()).toMatchObject([{ from: TEST_ADDRESS }]);
 });
 
 test('sends once after a double tap', async () => {

@@ -91,7 +91,7 @@ export function SendScreen({ navigation, route }) {
         onSelect={fields.setToken}
         onClose={() => setIsTokenPickerVisible(false)}
       />
-      <DiscardDialog hasInput={fields.recipientText !== ''} />
+      <DiscardDialog hasInput={fields.recipientText !== '' || fields.amountText !== ''} />
     </Screen>
   );
 }

@@ -1,27 +1,22 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { estimateSend } from '../../actions/sendActions';
 import { createSendIntent } from '../../ethereum/intents';
 import { buildRequest } from '../../ethereum/transactionRequest';
 import { usePolledResource } from '../../hooks/usePolledResource';
-import { selectIsOffline } from '../../slices/connectionSlice';
+import { selectActiveWallet } from '../../slices/walletsSlice';
 import { captureResult } from '../../utils/captureResult';
 
 /** Simulates a send once a block, and returns its request. `lastEstimate` stays while a changed send is estimated. */
 export function useSendEstimate({ token, recipient, amount, isMax, speed }, { debounceMs, isPaused = false }) {
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
-  const isOffline = useSelector(selectIsOffline);
+  const walletId = useSelector(state => selectActiveWallet(state)?.id);
 
   const loadEstimate = useCallback(
-    () => dispatch(estimateSend(createSendIntent({ token, recipient, amount, isMax }))),
-    [dispatch, token, recipient, amount, isMax],
+    () => dispatch(estimateSend(createSendIntent({ token, recipient, amount, isMax }), walletId)),
+    [dispatch, token, recipient, amount, isMax, walletId],
   );
-  const estimate = usePolledResource(loadEstimate, {
-    debounceMs,
-    isPaused: isPaused || isOffline || !isFocused || !recipient,
-  });
+  const estimate = usePolledResource(loadEstimate, { debounceMs, isPaused: isPaused || !walletId });
   const request = captureResult(() => estimate.data && buildRequest(estimate.data, speed));
 
   return {

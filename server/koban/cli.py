@@ -1,6 +1,7 @@
 """The `koban` command."""
 
 import asyncio
+import gc
 from typing import Any
 
 import typer
@@ -36,6 +37,10 @@ UVICORN_OPTIONS: dict[str, Any] = {
     # Compressing each price frame once per socket costs several times the memory and the time of sending it.
     "ws_per_message_deflate": False,
 }
+
+# One block's frames allocate a few short-lived objects per socket. At the default thresholds, they trigger a full
+# garbage collection every few blocks, which stalls every socket.
+API_GC_THRESHOLDS = (50_000, 3, 3)
 
 
 def describe_invalid_settings(error: ValidationError) -> str:
@@ -92,6 +97,7 @@ def start_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API and the WebSocket."""
     settings = Settings()
     prepare_process(settings)
+    gc.set_threshold(*API_GC_THRESHOLDS)
     uvicorn.run(create_app(settings), host=host, port=port, **UVICORN_OPTIONS)
 
 

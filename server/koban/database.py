@@ -20,7 +20,7 @@ POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 5
 
 # libpq parameters. Without the keepalives, a connection to a host that has vanished stays open for hours.
-CONNECTION_PARAMETERS = {
+CONNECTION_PARAMETERS: dict[str, int | str] = {
     "connect_timeout": 3,
     "keepalives_idle": 10,
     "keepalives_interval": 3,

@@ -41,6 +41,7 @@ export function createServices({ platform, config, ...overrides }) {
     marketApi: createMarketApi(httpClient),
     orderApi: createOrderApi(httpClient),
     socket: createSocketClient({ apiUrl: config.apiUrl }),
+    profileSocket: createSocketClient({ apiUrl: config.apiUrl }),
     notificationInbox: createNotificationInbox({
       accountApi,
       storage: platform.storage,

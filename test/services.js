@@ -21,6 +21,7 @@ export function createTestServices({ platform = createFakePlatform(), state = {}
     chainApi: createFakeChainApi(),
     marketApi: createFakeMarketApi(),
     socket: createFakeSocket(),
+    profileSocket: createFakeSocket(),
     vault: createTestVault(platform),
     ...overrides,
   });

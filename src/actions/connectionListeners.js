@@ -1,6 +1,5 @@
 import { createSelector, isAnyOf } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { signedIn, signedOut } from '../slices/accountSlice';
 import { selectBalancesError } from '../slices/balancesSlice';
 import {
   connectivityChanged,
@@ -16,16 +15,16 @@ import {
 import { selectCurrency } from '../slices/settingsSlice';
 import { selectTrackedTransactions } from '../slices/transactionsSlice';
 import { selectActiveSubscriptionId } from '../slices/transfersSlice';
-import { getSessionToken } from './accountActions';
 import { appStarted } from './appActions';
 import { refreshBalances } from './balancesActions';
+import { selectIsProfileSocketDown } from './profileSocketListeners';
 import { trackTransactions } from './trackingActions';
 
 export const POLL_INTERVAL_MS = 10_000;
 // The server's limit. Older hashes are still polled.
 const MAX_SUBSCRIBED_HASH_COUNT = 100;
 
-/** Runs the socket and the poll while the app is in the foreground and has a network. */
+/** Runs the anonymous socket and the poll while the app is in the foreground and has a network. */
 export function registerConnectionListeners(startListening) {
   startListening({ actionCreator: appStarted, effect: observeDevice });
   startListening({
@@ -36,7 +35,6 @@ export function registerConnectionListeners(startListening) {
     predicate: (action, state, previousState) => isSocketOpened(action) || hasSubscriptionChanged(state, previousState),
     effect: sendSubscription,
   });
-  startListening({ matcher: isAnyOf(isSocketOpened, signedIn, signedOut), effect: sendSessionToken });
   startListening({
     matcher: isAnyOf(isSocketOpened, matchEvent('resync')),
     effect: (action, { dispatch }) => dispatch(syncRequested()),
@@ -77,7 +75,8 @@ async function runConnection(action, { cancelActiveListeners, delay, dispatch, g
 function pollServer() {
   return (dispatch, getState) => {
     const state = getState();
-    if (!selectIsSocketOpen(state) || selectIsOffline(state) || selectBalancesError(state)) {
+    const isSocketDown = !selectIsSocketOpen(state) || selectIsProfileSocketDown(state);
+    if (isSocketDown || selectIsOffline(state) || selectBalancesError(state)) {
       dispatch(syncRequested());
       return;
     }
@@ -107,10 +106,4 @@ function sendSubscription(action, { getState, extra: { socket } }) {
     subscriptionIds: subscriptionId ? [subscriptionId] : [],
     transactionHashes: selectSubscribedHashes(getState()),
   });
-}
-
-async function sendSessionToken(action, { cancelActiveListeners, dispatch, pause, extra: { socket } }) {
-  cancelActiveListeners();
-  const token = await pause(dispatch(getSessionToken()));
-  socket.send({ type: 'authenticate', token });
 }

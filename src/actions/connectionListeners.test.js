@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.clearAllTimers());
 
-test('subscribes and authenticates again after a reconnect', async () => {
+test('subscribes again after a reconnect', async () => {
   socket.drop();
   socket.open();
   await jest.advanceTimersByTimeAsync(0);
@@ -30,7 +30,6 @@ test('subscribes and authenticates again after a reconnect', async () => {
   const subscriptionIds = [selectActiveSubscriptionId(fixture.getState())];
   expect(socket.send.mock.calls.flat()).toEqual([
     { type: 'subscribe', currency: 'USD', subscriptionIds, transactionHashes: [] },
-    { type: 'authenticate', token: null },
   ]);
 });
 

@@ -11,7 +11,13 @@ export const syncRequested = createAction('connection/syncRequested');
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { hasNetwork: true, isServerReachable: true, isSocketOpen: false, isForeground: false },
+  initialState: {
+    hasNetwork: true,
+    isServerReachable: true,
+    isSocketOpen: false,
+    isProfileSocketOpen: false,
+    isForeground: false,
+  },
   reducers: {
     connectivityChanged(state, { payload: hasNetwork }) {
       state.hasNetwork = hasNetwork;
@@ -22,6 +28,9 @@ export const connectionSlice = createSlice({
     socketStatusChanged(state, { payload: isSocketOpen }) {
       state.isSocketOpen = isSocketOpen;
     },
+    profileSocketStatusChanged(state, { payload: isProfileSocketOpen }) {
+      state.isProfileSocketOpen = isProfileSocketOpen;
+    },
     foregroundChanged(state, { payload: isForeground }) {
       state.isForeground = isForeground;
     },
@@ -29,13 +38,20 @@ export const connectionSlice = createSlice({
   selectors: {
     selectIsOffline: state => !state.hasNetwork || !state.isServerReachable,
     selectIsSocketOpen: state => state.isSocketOpen,
+    selectIsProfileSocketOpen: state => state.isProfileSocketOpen,
     selectCanSync: state => state.isForeground && state.hasNetwork,
   },
 });
 
-export const { connectivityChanged, reachabilityChanged, socketStatusChanged, foregroundChanged } =
-  connectionSlice.actions;
-export const { selectIsOffline, selectIsSocketOpen, selectCanSync } = connectionSlice.selectors;
+export const {
+  connectivityChanged,
+  reachabilityChanged,
+  socketStatusChanged,
+  profileSocketStatusChanged,
+  foregroundChanged,
+} = connectionSlice.actions;
+export const { selectIsOffline, selectIsSocketOpen, selectIsProfileSocketOpen, selectCanSync } =
+  connectionSlice.selectors;
 
 /** Returns a listener predicate that matches a frame containing any of `eventTypes`. */
 export function matchEvent(...eventTypes) {

@@ -3,6 +3,7 @@ import { registerAccountListeners } from '../actions/accountListeners';
 import { registerChainListeners } from '../actions/chainListeners';
 import { registerConnectionListeners } from '../actions/connectionListeners';
 import { registerPricesListeners } from '../actions/pricesListeners';
+import { registerProfileSocketListeners } from '../actions/profileSocketListeners';
 import { rootReducer } from './rootReducer';
 
 const LISTENER_REGISTRATIONS = [
@@ -10,6 +11,7 @@ const LISTENER_REGISTRATIONS = [
   registerChainListeners,
   registerConnectionListeners,
   registerPricesListeners,
+  registerProfileSocketListeners,
 ];
 
 /** Thunks and listeners receive `services` as their extra argument. */

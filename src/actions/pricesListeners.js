@@ -2,12 +2,13 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { matchEvent, syncRequested } from '../slices/connectionSlice';
 import { pricesReceived } from '../slices/pricesSlice';
 import { currencyChanged, selectCurrency } from '../slices/settingsSlice';
+import { getElapsedMs } from '../utils/clock';
 import { refreshPrices, refreshSparklines } from './pricesActions';
 
 const SPARKLINE_TTL_MS = 5 * 60_000;
 
 export function registerPricesListeners(startListening) {
-  let sparklinesRequest = { currency: null, expiresAt: 0 };
+  let sparklinesRequest = { currency: null, requestedAt: 0 };
 
   startListening({
     matcher: isAnyOf(syncRequested, currencyChanged),
@@ -18,8 +19,9 @@ export function registerPricesListeners(startListening) {
     matcher: isAnyOf(pricesReceived, matchEvent('price')),
     effect: async (_action, { dispatch, getState }) => {
       const currency = selectCurrency(getState());
-      if (currency === sparklinesRequest.currency && Date.now() < sparklinesRequest.expiresAt) return;
-      sparklinesRequest = { currency, expiresAt: Date.now() + SPARKLINE_TTL_MS };
+      const isExpired = getElapsedMs(sparklinesRequest.requestedAt, Date.now()) >= SPARKLINE_TTL_MS;
+      if (currency === sparklinesRequest.currency && !isExpired) return;
+      sparklinesRequest = { currency, requestedAt: Date.now() };
       await dispatch(refreshSparklines());
     },
   });

@@ -1,12 +1,13 @@
 import { isPastDeadline } from '../ethereum/intents';
 import { getCurrentAttempt } from '../ethereum/transactionRecord';
-import { DROP_TIMEOUT_MS, resolveStatus } from '../ethereum/transactionStatus';
+import { isPastDropTimeout, resolveStatus } from '../ethereum/transactionStatus';
 import {
   selectIsReplaceable,
   selectTrackedTransactions,
   selectTransaction,
   transactionUpdated,
 } from '../slices/transactionsSlice';
+import { getElapsedMs } from '../utils/clock';
 import { rethrowUnexpectedError } from '../utils/errors';
 import { createRequestOrder } from '../utils/requestOrder';
 
@@ -63,8 +64,8 @@ function rebroadcastTransaction(id) {
     }
     const { intent, rawTransaction } = getCurrentAttempt(transaction);
     const now = Date.now();
-    const isDue = now - transaction.lastBroadcastAt >= REBROADCAST_INTERVAL_MS;
-    const isExpired = now - transaction.lastSeenAt >= DROP_TIMEOUT_MS || isPastDeadline(intent, now);
+    const isDue = getElapsedMs(transaction.lastBroadcastAt, now) >= REBROADCAST_INTERVAL_MS;
+    const isExpired = isPastDropTimeout(transaction, now) || isPastDeadline(intent, now);
     if (isDue && !isExpired) {
       dispatch(transactionUpdated({ id, changes: { lastBroadcastAt: now } }));
       await chainApi.broadcastTransaction(rawTransaction);

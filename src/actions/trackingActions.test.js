@@ -3,7 +3,8 @@ import { createTransactionFixture, deferNextCall, RECIPIENT, UNREACHABLE_ERROR, 
 import { ApiError } from '../api/httpClient';
 import { ETHER_ADDRESS } from '../ethereum/catalog';
 import { DROP_TIMEOUT_MS, NODE_LAG_TOLERANCE_MS, RECEIPT_RETENTION_MS } from '../ethereum/transactionStatus';
-import { selectIsReplaceable } from '../slices/transactionsSlice';
+import { selectAllTransactions, selectIsReplaceable } from '../slices/transactionsSlice';
+import { POLL_INTERVAL_MS } from './connectionListeners';
 import { prepareSpeedUp } from './replacementActions';
 import { REBROADCAST_INTERVAL_MS } from './trackingActions';
 
@@ -76,6 +77,22 @@ describe('receipts', () => {
   });
 });
 
+describe('a poll with an unchanged result', () => {
+  test.each([
+    ['pending', () => fixture.trackAfter(0)],
+    ['confirmed', () => fixture.mineAndTrack()],
+    ['dropped', () => fixture.dropPooledTransactions()],
+  ])('leaves the history untouched while a transaction is %s', async (_, reachStatus) => {
+    await fixture.submitSend();
+    await reachStatus();
+    const history = selectAllTransactions(fixture.getState());
+
+    await fixture.trackAfter(POLL_INTERVAL_MS);
+
+    expect(selectAllTransactions(fixture.getState())).toBe(history);
+  });
+});
+
 describe('unseen transactions', () => {
   test.each([
     [DROP_TIMEOUT_MS - 1, 'pending'],
@@ -87,6 +104,15 @@ describe('unseen transactions', () => {
     await fixture.trackAfter(elapsedMs);
 
     expect(getStatus(id)).toBe(expectedStatus);
+  });
+
+  test('drops an unseen transaction although the clock was set back', async () => {
+    const id = await fixture.submitSend();
+    chainApi.clearPool();
+
+    await fixture.trackAfter(-24 * HOUR_MS);
+
+    expect(getStatus(id)).toBe('dropped');
   });
 
   test('rebroadcasts a pending transaction that the node evicted', async () => {
@@ -169,6 +195,27 @@ describe('a used nonce', () => {
     await fixture.mineAndTrack();
 
     expect(getStatus(hash)).toBe('pending');
+  });
+
+  test('stays confirmed while a node that lacks its receipt reports the nonce as used', async () => {
+    const hash = await fixture.submitSend();
+    await fixture.mineAndTrack();
+
+    chainApi.fetchTransaction.mockResolvedValue({ hash, status: 'unknown', receipt: null });
+    await fixture.trackAfter(NODE_LAG_TOLERANCE_MS);
+
+    expect(getStatus(hash)).toBe('confirmed');
+  });
+
+  test('ends as unknown, not failed, when an earlier receipt is missing at finalization', async () => {
+    const hash = await fixture.submitSend();
+    await fixture.mineAndTrack();
+
+    chainApi.finalize();
+    chainApi.fetchTransaction.mockResolvedValue({ hash, status: 'unknown', receipt: null });
+    await fixture.trackAfter(HOUR_MS);
+
+    expect(fixture.getTransaction(hash)).toMatchObject({ status: 'unknown', isFinal: true });
   });
 
   test('ignores a poll that started before the mined attempt was signed', async () => {

@@ -1,9 +1,11 @@
+import { getElapsedMs } from '../utils/clock';
 import { ETHER_ADDRESS } from './catalog';
 import { getAttemptFields, getCurrentAttempt, isUnsettled, UNMINED_FIELDS } from './transactionRecord';
 
-const HOUR_MS = 3_600_000;
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
 
-export const DROP_TIMEOUT_MS = 30 * 60_000;
+export const DROP_TIMEOUT_MS = 30 * MINUTE_MS;
 // Behind a load balancer, the node that reports a used nonce can be a block ahead of the one asked for the receipt.
 export const NODE_LAG_TOLERANCE_MS = 15_000;
 // Nodes prune old receipts: reth with --full after 33 hours, geth after 326 days.
@@ -16,16 +18,29 @@ export const RECEIPT_RETENTION_MS = 24 * HOUR_MS;
  * transaction mined between the two reads would appear to have lost its nonce.
  */
 export function resolveStatus(transaction, { nonces, lookups, now }) {
-  // Rounded, so that polling a dropped record does not rewrite the stored history.
-  const checkedAt = now - (now % HOUR_MS);
+  const checkedAt = refreshTimestamp(transaction.checkedAt, now, HOUR_MS);
   const minedLookup = lookups.find(lookup => lookup.receipt);
   if (minedLookup) {
-    return { ...resolveMined(transaction, minedLookup), lastSeenAt: now, nonceUsedAt: now, checkedAt };
+    const timestamps = hasReceipt(transaction) ? {} : { lastSeenAt: now, nonceUsedAt: now };
+    return { ...resolveMined(transaction, minedLookup), ...timestamps, checkedAt };
   }
   if (nonces.latest > transaction.nonce) {
     return resolveUsedNonce(transaction, (nonces.finalized ?? 0) > transaction.nonce, now);
   }
   return { ...resolveUnusedNonce(transaction, lookups, now), checkedAt };
+}
+
+/** Keeps a timestamp that is within `resolutionMs` of `now`, because any change rewrites the stored history. */
+function refreshTimestamp(timestamp, now, resolutionMs) {
+  return getElapsedMs(timestamp, now) < resolutionMs ? timestamp : now;
+}
+
+function hasReceipt(transaction) {
+  return transaction.blockNumber !== null;
+}
+
+export function isPastDropTimeout(transaction, now) {
+  return getElapsedMs(transaction.lastSeenAt, now) >= DROP_TIMEOUT_MS;
 }
 
 function resolveUnusedNonce(transaction, lookups, now) {
@@ -36,12 +51,12 @@ function resolveUnusedNonce(transaction, lookups, now) {
     nonceUsedAt: null,
   };
   if (lookups.some(lookup => lookup.status === 'pending')) {
-    return { ...changes, status: 'pending', lastSeenAt: now };
+    return { ...changes, status: 'pending', lastSeenAt: refreshTimestamp(transaction.lastSeenAt, now, MINUTE_MS) };
   }
   if (!currentAttempt) {
     return { ...changes, status: 'failed', failureReason: 'rejected' };
   }
-  return { ...changes, status: now - transaction.lastSeenAt >= DROP_TIMEOUT_MS ? 'dropped' : 'pending' };
+  return { ...changes, status: isPastDropTimeout(transaction, now) ? 'dropped' : 'pending' };
 }
 
 /** The nonce is used, and the node has no receipt for any attempt. */
@@ -50,11 +65,15 @@ function resolveUsedNonce(transaction, isFinal, now) {
   if (transaction.failureReason === 'rejected') {
     return { nonceUsedAt, isFinal };
   }
-  const mayBePruned = now - transaction.checkedAt > RECEIPT_RETENTION_MS;
+  const mayBePruned = getElapsedMs(transaction.checkedAt, now) > RECEIPT_RETENTION_MS;
   if (isFinal && mayBePruned) {
     return { status: isUnsettled(transaction) ? 'unknown' : transaction.status, nonceUsedAt, isFinal };
   }
-  if (!isFinal && now - nonceUsedAt < NODE_LAG_TOLERANCE_MS) {
+  // Either a reorganization replaced it or this node lacks its receipt. "Failed" would invite a second payment.
+  if (hasReceipt(transaction)) {
+    return isFinal ? { ...UNMINED_FIELDS, status: 'unknown', isFinal } : {};
+  }
+  if (!isFinal && getElapsedMs(nonceUsedAt, now) < NODE_LAG_TOLERANCE_MS) {
     return { nonceUsedAt };
   }
   return { ...UNMINED_FIELDS, status: 'failed', failureReason: 'replaced', nonceUsedAt, isFinal };

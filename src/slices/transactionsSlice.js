@@ -58,8 +58,9 @@ export const transactionsSlice = createSlice({
   },
 });
 
+// Searches from the end, where the changing records are: in a reducer, each visited record costs an Immer proxy.
 function findTransaction(state, id) {
-  return state.items.find(transaction => transaction.id === id);
+  return state.items.findLast(transaction => transaction.id === id);
 }
 
 export const { attemptSigned, attemptRejected, transactionUpdated } = transactionsSlice.actions;

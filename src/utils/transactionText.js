@@ -92,7 +92,7 @@ export function describeFailure({ status, failureReason, revertCode }) {
     return 'The network hasn’t seen this transaction for 30 minutes. It can still go through until it is replaced.';
   }
   if (status === 'unknown') {
-    return 'Koban was closed for too long to look up the result. Check the block explorer before you send it again.';
+    return 'Koban can no longer look up the result. Check the block explorer before you send it again.';
   }
   if (failureReason !== 'reverted') {
     return FAILURE_DESCRIPTIONS[failureReason];

@@ -64,9 +64,10 @@ export function submitTransaction(request, signer) {
 
     const transactions = selectWalletTransactions(getState(), walletId);
     const finalTransactions = transactions.filter(transaction => transaction.isFinal);
-    if (
-      [...listAcceptedAttempts(transactions, nonce), ...finalTransactions].some(({ hash }) => hash === attempt.hash)
-    ) {
+    const submittedHashes = [...listAcceptedAttempts(transactions, nonce), ...finalTransactions].map(
+      ({ hash }) => hash,
+    );
+    if (submittedHashes.includes(attempt.hash)) {
       return id;
     }
     if (replacesId) {
@@ -112,7 +113,8 @@ function assertNonceFree(transactions, nonce) {
 function storeAndBroadcast({ rawTransaction }) {
   return async (dispatch, getState, { chainApi, persistence }) => {
     try {
-      await persistence.save();
+      // Only this slice: if another one's failure stopped the broadcast, a restart would still send the stored record.
+      await persistence.save(['transactions']);
     } catch (cause) {
       throw new AppError('storage_failed', 'Nothing was sent: Koban couldn’t save to this phone. Free up some space.', {
         cause,

@@ -83,6 +83,16 @@ test('never broadcasts a transaction that could not be stored', async () => {
   expect(chainApi.broadcastTransaction).not.toHaveBeenCalled();
 });
 
+test('sends a stored transaction although another slice cannot be stored', async () => {
+  fixture.services.platform.storage.setItem.mockImplementation(async key => {
+    if (key === 'koban.state.prices') throw new Error('disk full');
+  });
+
+  const hash = await fixture.submitSend();
+
+  expect(chainApi.getPooledTransactions()).toMatchObject([{ hash }]);
+});
+
 test('reuses the nonce of a refused broadcast', async () => {
   chainApi.broadcastTransaction.mockRejectedValueOnce(REFUSAL);
   await expect(fixture.submitSend()).rejects.toBe(REFUSAL);

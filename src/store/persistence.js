@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { getElapsedMs } from '../utils/clock';
 import { AppError } from '../utils/errors';
 import { PERSISTED_FIELDS, SAVE_INTERVALS_MS, STATE_VERSION } from './persistedFields';
 
@@ -70,27 +71,26 @@ export function createPersistence({ store, storage }) {
   }
 
   function isSaveDue(sliceName) {
-    const elapsedMs = Math.abs(Date.now() - (savedAt[sliceName] ?? 0));
-    return elapsedMs >= (SAVE_INTERVALS_MS[sliceName] ?? 0);
+    return getElapsedMs(savedAt[sliceName] ?? 0, Date.now()) >= (SAVE_INTERVALS_MS[sliceName] ?? 0);
   }
 
-  async function writeSlices(previousSave, isThrottled) {
+  async function writeSlices(sliceNames, previousSave) {
     await Promise.allSettled([previousSave]);
     await restoreState();
-    for (const sliceName of SLICE_NAMES) {
-      if (!isThrottled || isSaveDue(sliceName)) await writeSlice(sliceName);
+    for (const sliceName of sliceNames) {
+      await writeSlice(sliceName);
     }
   }
 
-  /** Writes the changed slices after any save in progress, and rejects if a write fails. */
-  function saveState({ isThrottled = false } = {}) {
-    lastSave = writeSlices(lastSave, isThrottled);
+  /** Writes those of `sliceNames` that have changed, after any save in progress. Rejects if a write fails. */
+  function saveState(sliceNames = SLICE_NAMES) {
+    lastSave = writeSlices(sliceNames, lastSave);
     return lastSave;
   }
 
   /** Saves after every store update until the returned function is called. A failed write is retried on the next one. */
   function startAutoSave(onError) {
-    return store.subscribe(() => saveState({ isThrottled: true }).catch(onError));
+    return store.subscribe(() => saveState(SLICE_NAMES.filter(isSaveDue)).catch(onError));
   }
 
   return { restore: restoreState, save: saveState, startAutoSave };

@@ -1,8 +1,8 @@
 import { createFakePlatform } from '../../test/fakePlatform';
 import { createTestServices } from '../../test/services';
-import { pricesReceived } from '../slices/pricesSlice';
+import { eventsReceived } from '../slices/connectionSlice';
 import { appearanceChanged, selectAppearance } from '../slices/settingsSlice';
-import { PERSISTED_FIELDS } from './persistedFields';
+import { PERSISTED_FIELDS, SAVE_INTERVALS_MS } from './persistedFields';
 
 const SETTINGS_KEY = 'koban.state.settings';
 
@@ -11,13 +11,6 @@ async function createPlatformWithDarkAppearance() {
   store.dispatch(appearanceChanged('dark'));
   await persistence.save();
   return platform;
-}
-
-async function dispatchPriceTick({ store, persistence }, price) {
-  store.dispatch(
-    pricesReceived({ currency: 'USD', prices: [{ priceId: 'eth', price, change24h: 0 }], fetchedAt: price }),
-  );
-  await persistence.save({ isThrottled: true });
 }
 
 test('every persisted field exists in its slice', () => {
@@ -80,14 +73,34 @@ test('keeps a copy of a corrupt record and starts without it', async () => {
   expect(platform.storage.items.get(`${SETTINGS_KEY}.corrupt`)).toBe('{"version":1,"fie');
 });
 
-test('writes nothing for a price tick within the save interval', async () => {
-  const services = createTestServices();
-  await services.persistence.save();
-  services.persistence.startAutoSave(jest.fn());
-  await dispatchPriceTick(services, 2900);
-  services.platform.storage.setItem.mockClear();
+describe('a price tick', () => {
+  let services;
 
-  await dispatchPriceTick(services, 2901);
+  /** Resolves to the storage keys that the automatic save writes for a tick after `delayMs`. */
+  async function dispatchTick(delayMs) {
+    const { setItem } = services.platform.storage;
+    jest.advanceTimersByTime(delayMs);
+    setItem.mockClear();
+    services.store.dispatch(
+      eventsReceived([{ type: 'price', currency: 'USD', priceId: 'eth', price: 2900 + delayMs, change24h: 0 }]),
+    );
+    await jest.advanceTimersByTimeAsync(0);
+    return setItem.mock.calls.map(([key]) => key);
+  }
 
-  expect(services.platform.storage.setItem).not.toHaveBeenCalled();
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    services = createTestServices();
+    await services.persistence.save();
+    services.persistence.startAutoSave(jest.fn());
+    await dispatchTick(0);
+  });
+
+  test('writes nothing within the save interval', async () => {
+    expect(await dispatchTick(SAVE_INTERVALS_MS.prices - 1)).toEqual([]);
+  });
+
+  test('writes only the prices after the save interval', async () => {
+    expect(await dispatchTick(SAVE_INTERVALS_MS.prices)).toEqual(['koban.state.prices']);
+  });
 });

@@ -1,4 +1,12 @@
-import { selectWalletById, selectWallets, walletAdded, walletRemoved, walletUpdated } from '../slices/walletsSlice';
+import {
+  selectHasPin,
+  selectWalletById,
+  selectWallets,
+  walletAdded,
+  walletRemoved,
+  walletSelected,
+  walletUpdated,
+} from '../slices/walletsSlice';
 import { createWalletName, parseWalletName } from '../wallet/walletName';
 import { getWalletId } from '../wallet/walletRecords';
 import { refreshBiometricsStatus } from './lockActions';
@@ -8,6 +16,11 @@ export function addWallet(dataKey, { address, privateKey, phrase, source, backed
   return async (dispatch, getState, { vault }) => {
     const id = getWalletId(address);
     const listedWallet = selectWalletById(getState(), id);
+    if (listedWallet && !listedWallet.needsRestore) {
+      // The stored secret may include a phrase that this import lacks.
+      dispatch(walletSelected(id));
+      return;
+    }
     const wallet = {
       id,
       name: listedWallet?.name ?? createWalletName(selectWallets(getState())),
@@ -48,8 +61,8 @@ export function removeWallet(walletId) {
   return async (dispatch, getState, { vault }) => {
     await vault.removeWallet(walletId);
     dispatch(walletRemoved(walletId));
-    const remainingWallets = await vault.listWallets();
-    if (remainingWallets.length === 0) {
+    // The keychain's listing alone must not cause a wipe: an iPhone that was just locked may omit items from it.
+    if (!selectHasPin(getState()) && (await vault.listWallets()).length === 0) {
       await vault.wipeRecords();
       await dispatch(refreshBiometricsStatus());
     }

@@ -89,6 +89,25 @@ test('does not list a wallet that the keychain failed to store', async () => {
   expect(selectWallets(store.getState())).toHaveLength(2);
 });
 
+test('keeps the phrase of a stored wallet when its private key is added', async () => {
+  const services = createTestServices();
+  const wallet = await addTestWallet(services, { phrase: CREATED_DRAFT.phrase });
+
+  await addTestWallet(services, { privateKey: CREATED_DRAFT.privateKey });
+
+  const secret = await services.vault.readSecret(await services.vault.unlockWithPin(TEST_PIN), wallet.id);
+  expect(secret.phrase).toBe(CREATED_DRAFT.phrase);
+});
+
+test('keeps the other wallet when a locked phone lists no keychain items after a removal', async () => {
+  const { platform, store, vault } = await createServicesWithTwoWallets();
+  jest.spyOn(vault, 'listWallets').mockResolvedValue([]);
+
+  await store.dispatch(removeWallet(SECOND_WALLET_ID));
+
+  expect(await readPrivateKeys(platform)).toEqual([TEST_PRIVATE_KEY]);
+});
+
 test('activates another wallet when the active one is removed', async () => {
   const { store } = await createServicesWithTwoWallets();
 

@@ -60,24 +60,24 @@ export function deleteAccount() {
   };
 }
 
-/** Resolves to the response of `sendRequest(accountApi)`, and rejects if the user signed out before it arrived. */
-export function callAccountApi(sendRequest) {
-  return async (dispatch, getState, { accountApi }) => {
+/** Resolves to the response of `sendRequest(services)`, and rejects if the user signed out before it arrived. */
+export function sendProfileRequest(sendRequest) {
+  return async (dispatch, getState, services) => {
     const accountId = selectAccount(getState())?.id;
-    const response = await sendRequest(accountApi);
+    const response = await sendRequest(services);
     if (selectAccount(getState())?.id !== accountId) throw new AppError('signed_out', 'You’ve been signed out.');
     return response;
   };
 }
 
 export function updateAccount(changes) {
-  return requestAccount(accountApi => accountApi.updateAccount(changes));
+  return requestAccount(({ accountApi }) => accountApi.updateAccount(changes));
 }
 
 export function setEmailNotifications(isEnabled) {
   return (dispatch, getState) => {
     const email = isEnabled ? selectEmail(getState()) : null;
-    return dispatch(requestAccount(accountApi => accountApi.setNotificationEmail(email)));
+    return dispatch(requestAccount(({ accountApi }) => accountApi.setNotificationEmail(email)));
   };
 }
 
@@ -85,7 +85,7 @@ export function setEmailNotifications(isEnabled) {
 export function syncAccount() {
   return (dispatch, getState) => {
     if (hasUnsyncedCurrency(getState())) return dispatch(updateAccount({ currency: selectCurrency(getState()) }));
-    return dispatch(requestAccount(accountApi => accountApi.fetchAccount()));
+    return dispatch(requestAccount(({ accountApi }) => accountApi.fetchAccount()));
   };
 }
 
@@ -97,7 +97,7 @@ function hasUnsyncedCurrency(state) {
 function requestAccount(sendRequest) {
   return async (dispatch, getState) => {
     const hadUnsyncedCurrency = hasUnsyncedCurrency(getState());
-    const account = await dispatch(callAccountApi(sendRequest));
+    const account = await dispatch(sendProfileRequest(sendRequest));
     const keepsLocalCurrency = hadUnsyncedCurrency || hasUnsyncedCurrency(getState());
     dispatch(accountReceived(account));
     if (!keepsLocalCurrency && account.currency !== selectCurrency(getState())) {

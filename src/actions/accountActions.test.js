@@ -1,14 +1,17 @@
 import { createServicesWithFakeApi, createSignedInServices, dispatchAndWait, signInTestUser } from '../../test/account';
 import { addTestWallet } from '../../test/wallet';
 import { createAlertRecord } from '../../dev/fakeApi/alertRoutes';
+import { createOrderRecord } from '../../dev/fakeApi/orderRoutes';
 import { selectIsSignedIn } from '../slices/accountSlice';
 import { selectAlerts } from '../slices/alertsSlice';
 import { syncRequested } from '../slices/connectionSlice';
 import { vaultWiped } from '../slices/lockSlice';
+import { selectOrders } from '../slices/ordersSlice';
 import { currencyChanged, selectCurrency } from '../slices/settingsSlice';
 import { selectWallets } from '../slices/walletsSlice';
 import { clearSession, getSessionToken, signOut } from './accountActions';
 import { refreshAlerts } from './alertActions';
+import { cancelOrder } from './orderActions';
 
 describe('session', () => {
   test('keeps the session token in the keychain only', async () => {
@@ -88,6 +91,18 @@ describe('session', () => {
     await expect(store.dispatch(refreshAlerts())).rejects.toMatchObject({ code: 'signed_out' });
 
     expect(selectAlerts(store.getState())).toEqual([]);
+  });
+
+  test('does not cache an order that the server returns after signing out', async () => {
+    const { orderApi, store } = await createSignedInServices();
+    jest.spyOn(orderApi, 'cancelOrder').mockImplementation(async id => {
+      await store.dispatch(clearSession());
+      return createOrderRecord({ id });
+    });
+
+    await Promise.allSettled([store.dispatch(cancelOrder('order-1'))]);
+
+    expect(selectOrders(store.getState())).toEqual([]);
   });
 });
 

@@ -46,6 +46,15 @@ test('a token that loses its price does not keep the old one', async () => {
   expect(getEthPrice()).toBeUndefined();
 });
 
+test('a token that the server no longer lists does not keep its price', async () => {
+  const { store, marketApi, getEthPrice } = await createServicesWithPrices();
+  marketApi.fetchPrices.mockResolvedValue({ currency: 'USD', prices: [] });
+
+  await store.dispatch(refreshPrices());
+
+  expect(getEthPrice()).toBeUndefined();
+});
+
 test('a failed sparkline request does not mark the prices as delayed', async () => {
   const { store, marketApi } = await createServicesWithPrices();
   marketApi.fetchSparklines.mockRejectedValue(new ApiError('unavailable', 'Try again.', 503));

@@ -1,10 +1,10 @@
 import { redemptionCreated, redemptionsReceived } from '../slices/redemptionsSlice';
 import { selectActiveWallet } from '../slices/walletsSlice';
-import { callAccountApi } from './accountActions';
+import { sendProfileRequest } from './accountActions';
 
 export function refreshRedemptions() {
   return async dispatch => {
-    const redemptions = await dispatch(callAccountApi(accountApi => accountApi.fetchRedemptions()));
+    const redemptions = await dispatch(sendProfileRequest(({ accountApi }) => accountApi.fetchRedemptions()));
     dispatch(redemptionsReceived(redemptions));
   };
 }
@@ -13,7 +13,7 @@ export function refreshRedemptions() {
 export function redeemCode(code) {
   return async (dispatch, getState) => {
     const { address } = selectActiveWallet(getState());
-    const redemption = await dispatch(callAccountApi(accountApi => accountApi.redeemCode(code, address)));
+    const redemption = await dispatch(sendProfileRequest(({ accountApi }) => accountApi.redeemCode(code, address)));
     dispatch(redemptionCreated(redemption));
     return redemption.id;
   };

@@ -43,7 +43,7 @@ function fetchTransferPages(walletId) {
       return;
     }
     dispatch(transfersReceived({ walletId, fromBlock, ...page }));
-    if (hasMore) {
+    if (hasMore && page.nextFromBlock > fromBlock) {
       await dispatch(fetchTransferPages(walletId));
     }
   };

@@ -57,6 +57,14 @@ test('follows pages until the last', async () => {
   expect(await fetchTransferIds()).toEqual([10, 90]);
 });
 
+test('stops at a page that does not advance', async () => {
+  chainApi.fetchTransfers.mockResolvedValueOnce({ transfers: [], nextFromBlock: 0, hasMore: true });
+
+  await fetchTransferIds();
+
+  expect(chainApi.fetchTransfers).toHaveBeenCalledTimes(1);
+});
+
 test('deletes the subscription of a removed wallet', async () => {
   await fetchTransferIds();
   const subscription = selectSubscription(fixture.getState(), fixture.wallet.id);

@@ -7,7 +7,7 @@ import {
   watchlistSynced,
   watchlistUpdateStarted,
 } from '../slices/watchlistSlice';
-import { callAccountApi } from './accountActions';
+import { sendProfileRequest } from './accountActions';
 
 /** Returns null without edits. An unanswered update is repeated unchanged first, because it may have been applied. */
 function getNextUpdate(state) {
@@ -23,7 +23,7 @@ function getNextUpdate(state) {
 function downloadWatchlist() {
   return async (dispatch, getState) => {
     const sentTokenAddresses = selectWatchlist(getState());
-    const { tokenAddresses } = await dispatch(callAccountApi(accountApi => accountApi.fetchWatchlist()));
+    const { tokenAddresses } = await dispatch(sendProfileRequest(({ accountApi }) => accountApi.fetchWatchlist()));
     dispatch(watchlistSynced({ sentTokenAddresses, tokenAddresses }));
   };
 }
@@ -31,7 +31,9 @@ function downloadWatchlist() {
 function uploadEdits(update) {
   return async (dispatch, getState) => {
     dispatch(watchlistUpdateStarted(update));
-    const { tokenAddresses } = await dispatch(callAccountApi(accountApi => accountApi.updateWatchlist(update)));
+    const { tokenAddresses } = await dispatch(
+      sendProfileRequest(({ accountApi }) => accountApi.updateWatchlist(update)),
+    );
     dispatch(watchlistSynced({ sentTokenAddresses: update.tokenAddresses, tokenAddresses }));
 
     const nextUpdate = getNextUpdate(getState());

@@ -14,10 +14,14 @@ export class ApiError extends AppError {
   }
 }
 
+function createUnreachableError() {
+  return new ApiError('unreachable', 'Can’t reach Koban. Check your connection and try again.');
+}
+
 // The axios error is not kept as `cause`: it holds the request headers, and with them the session token.
 function convertToApiError(response) {
   if (!response || GATEWAY_ERROR_STATUSES.includes(response.status)) {
-    return new ApiError('unreachable', 'Can’t reach Koban. Check your connection and try again.');
+    return createUnreachableError();
   }
   const { code = 'server_error', message = 'Koban had a problem. Try again in a moment.' } = response.data ?? {};
   return new ApiError(code, message, response.status);
@@ -25,11 +29,14 @@ function convertToApiError(response) {
 
 /**
  * Returns two axios instances that resolve to the response body and reject with an `ApiError`.
- * `guest` never sends the session token, so chain requests cannot link a wallet address to a profile.
+ * `guest` never sends the session token, so no chain request names both a wallet address and a profile.
  */
 export function createHttpClient({ apiUrl, getSessionToken, onUnauthorized, onReachabilityChange }) {
   function handleResponse(response) {
-    onReachabilityChange(true);
+    // A proxy's maintenance page can have status 200. As data, it would replace the stored cache.
+    const isApiResponse = response.status === 204 || typeof response.data === 'object';
+    onReachabilityChange(isApiResponse);
+    if (!isApiResponse) throw createUnreachableError();
     return response.data;
   }
 
@@ -41,11 +48,7 @@ export function createHttpClient({ apiUrl, getSessionToken, onUnauthorized, onRe
   }
 
   function createInstance() {
-    const instance = axios.create({
-      baseURL: apiUrl,
-      timeout: REQUEST_TIMEOUT_MS,
-      paramsSerializer: { indexes: null },
-    });
+    const instance = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
     instance.interceptors.response.use(handleResponse, handleFailure);
     return instance;
   }

@@ -19,7 +19,7 @@ function createTestClient(response) {
 }
 
 test('sends the session token on an authenticated request', async () => {
-  const client = createTestClient({ status: 200 });
+  const client = createTestClient({ status: 200, data: {} });
 
   await client.authenticated.get('/alerts');
 
@@ -27,7 +27,7 @@ test('sends the session token on an authenticated request', async () => {
 });
 
 test('sends no session token on a guest request', async () => {
-  const client = createTestClient({ status: 200 });
+  const client = createTestClient({ status: 200, data: {} });
 
   await client.guest.get('/chain/balances');
 
@@ -35,7 +35,7 @@ test('sends no session token on a guest request', async () => {
 });
 
 test('times out after 10 seconds', async () => {
-  const client = createTestClient({ status: 200 });
+  const client = createTestClient({ status: 200, data: {} });
 
   await client.guest.get('/prices');
 
@@ -49,7 +49,7 @@ test('rejects a refusal with the code and message of the server', async () => {
   await expect(client.authenticated.post('/redeem')).rejects.toMatchObject(refusal);
 });
 
-test.each([null, { status: 502, data: '<html>' }])(
+test.each([null, { status: 502, data: '<html>' }, { status: 200, data: '<html>' }])(
   'reports the server as unreachable for response %p',
   async response => {
     const client = createTestClient(response);

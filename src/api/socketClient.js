@@ -1,10 +1,21 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
 // The server sends a heartbeat every 15 seconds.
 export const HEARTBEAT_TIMEOUT_MS = 40_000;
 export const CONNECT_TIMEOUT_MS = 10_000;
 const MIN_BACKOFF_MS = 1_000;
 export const MAX_BACKOFF_MS = 30_000;
 
-/** The app's one WebSocket. Between `connect` and `disconnect` it reconnects by itself. */
+/** @returns {?Schemas['SocketEvent'][]} The events other than heartbeats, or null for a malformed frame. */
+function parseFrame(text) {
+  try {
+    return JSON.parse(text).filter(event => event.type !== 'heartbeat');
+  } catch {
+    return null;
+  }
+}
+
+/** A WebSocket to the API. Between `connect` and `disconnect` it reconnects by itself. */
 export function createSocketClient({ apiUrl }) {
   const url = `${apiUrl.replace(/^http/, 'ws')}/ws`;
   let handlers = null;
@@ -32,10 +43,14 @@ export function createSocketClient({ apiUrl }) {
   }
 
   function handleMessage({ data }) {
+    const events = parseFrame(data);
+    if (events === null) {
+      scheduleReconnect();
+      return;
+    }
     // Reset here and not on open, so that a server that accepts and then closes is still backed off from.
     failureCount = 0;
     restartTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
-    const events = JSON.parse(data).filter(event => event.type !== 'heartbeat');
     if (events.length > 0) {
       handlers.onEvents(events);
     }
@@ -70,7 +85,10 @@ export function createSocketClient({ apiUrl }) {
 
     disconnect: closeSocket,
 
-    /** Drops `message` unless the socket is open. Callers send their state again on each open. */
+    /**
+     * Drops `message` unless the socket is open. Callers send their state again on each open.
+     * @param {Schemas['SubscribeMessage'] | Schemas['AuthenticateMessage']} message
+     */
     send(message) {
       if (socket?.readyState === WebSocket.OPEN) {
         socket.send(JSON.stringify(message));

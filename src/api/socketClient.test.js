@@ -103,6 +103,14 @@ describe('timers', () => {
     expect(onStatusChange.mock.calls).toEqual([[true]]);
   });
 
+  test.each(['<html>', '{}', '[null]'])('closes the socket on the malformed frame %s', data => {
+    getLatestSocket().onopen();
+
+    getLatestSocket().onmessage({ data });
+
+    expect(onStatusChange).toHaveBeenLastCalledWith(false);
+  });
+
   test('cancels a scheduled reconnect on disconnect', () => {
     getLatestSocket().onclose();
 

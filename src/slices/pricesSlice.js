@@ -21,6 +21,13 @@ function applyPrices(state, prices, fetchedAt) {
   state.error = null;
 }
 
+function removeUnlistedQuotes(state, prices) {
+  const listedPriceIds = new Set(prices.map(({ priceId }) => priceId));
+  for (const priceId of Object.keys(state.quotes)) {
+    if (!listedPriceIds.has(priceId)) delete state.quotes[priceId];
+  }
+}
+
 function switchCurrency(state, currency) {
   if (state.currency !== currency) Object.assign(state, { ...initialState, currency, quotes: {}, sparklines: {} });
 }
@@ -31,6 +38,7 @@ export const pricesSlice = createSlice({
   reducers: {
     pricesReceived(state, { payload: { currency, prices, fetchedAt } }) {
       switchCurrency(state, currency);
+      removeUnlistedQuotes(state, prices);
       applyPrices(state, prices, fetchedAt);
     },
     pricesFailed(state, { payload: { code, message } }) {

@@ -19,24 +19,36 @@ const ENTRY_DEFAULTS = {
 
 const REDEMPTION_STATUSES = { pending: 'pending', paid: 'confirmed', failed: 'failed' };
 
-/** Merges everything that happened to `wallet` into one list, newest first, with each event once. */
-export function buildActivity(wallet, { transactions, transfers, redemptions, orders }) {
+/** Returns the Activity entry for a transaction record or for the fields of an incoming event. */
+export function createEntry(fields) {
+  return { ...ENTRY_DEFAULTS, ...fields, timestamp: Date.parse(fields.minedAt ?? fields.createdAt) };
+}
+
+/** Returns the entries for what `wallet` received. A redemption or a fill replaces its own transfer. */
+export function listIncomingEntries(wallet, { transfers, redemptions, orders }) {
   const payouts = [
     ...redemptions.filter(({ address }) => address === wallet.address).map(convertRedemption),
     ...orders.filter(({ maker, status }) => maker === wallet.address && status === 'filled').map(convertFill),
   ];
-  const listedHashes = new Set([...transactions, ...payouts].map(entry => entry.hash));
   const stipendHashes = new Set(redemptions.map(redemption => redemption.stipendTxHash).filter(Boolean));
-  const incomingEntries = transfers
-    .filter(transfer => transfer.hash === null || !listedHashes.has(transfer.hash))
+  const receivedTransfers = excludeListedHashes(transfers, payouts)
     .map(transfer => ({ ...convertTransfer(transfer, payouts), isStipend: stipendHashes.has(transfer.hash) }))
     .filter(entry => BigInt(entry.amountOut) > 0n);
 
-  return [...transactions, ...payouts, ...incomingEntries]
+  return [...payouts, ...receivedTransfers].map(fields => createEntry({ ...fields, walletId: wallet.id }));
+}
+
+/** Merges both lists, newest first. A transaction replaces the transfers that it caused, such as a swap's output. */
+export function mergeEntries(transactionEntries, incomingEntries) {
+  return [...transactionEntries, ...excludeListedHashes(incomingEntries, transactionEntries)]
     .filter(hasKnownTokens)
-    .map(entry => ({ ...ENTRY_DEFAULTS, ...entry, walletId: wallet.id, timestamp: getTimestamp(entry) }))
     .reverse()
     .sort((first, second) => second.timestamp - first.timestamp);
+}
+
+function excludeListedHashes(items, listedItems) {
+  const listedHashes = new Set(listedItems.map(({ hash }) => hash));
+  return items.filter(({ hash }) => hash === null || !listedHashes.has(hash));
 }
 
 function convertRedemption({ id, kind, codeSuffix, tokenAddress, amount, status, txHash, createdAt }) {
@@ -95,8 +107,4 @@ function sumEtherPayouts(payouts, blockNumber) {
 /** A newer server can know tokens that this version of the app does not. */
 function hasKnownTokens({ fromToken, toToken }) {
   return [fromToken, toToken].every(tokenAddress => !tokenAddress || getToken(tokenAddress));
-}
-
-function getTimestamp({ minedAt, createdAt }) {
-  return Date.parse(minedAt ?? createdAt);
 }

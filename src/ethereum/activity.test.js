@@ -1,4 +1,4 @@
-import { buildActivity } from './activity';
+import { createEntry, listIncomingEntries, mergeEntries } from './activity';
 import { ETHER_ADDRESS, WETH } from './catalog';
 
 const WALLET = { id: 'wallet-1', address: `0x${'12'.repeat(20)}` };
@@ -38,14 +38,20 @@ const ORDER = {
 };
 const CONTRACT_ETHER = { ...TRANSFER, hash: null, from: null, tokenAddress: ETHER_ADDRESS };
 
-function listEntries(sources) {
-  return buildActivity(WALLET, { transactions: [], transfers: [], redemptions: [], orders: [], ...sources });
+function listEntries({ transactions = [], transfers = [], redemptions = [], orders = [] }) {
+  return mergeEntries(transactions.map(createEntry), listIncomingEntries(WALLET, { transfers, redemptions, orders }));
 }
 
 test('lists the newest entry first', () => {
   const transactions = [{ id: 'later', createdAt: '2027-01-06T10:00:00Z' }];
 
   expect(listEntries({ transactions, transfers: [TRANSFER] })).toMatchObject([{ id: 'later' }, { kind: 'receive' }]);
+});
+
+test('lists a swap instead of the transfer of its output', () => {
+  const transactions = [{ kind: 'swap', hash: TRANSFER.hash, createdAt: TIME }];
+
+  expect(listEntries({ transactions, transfers: [TRANSFER] })).toMatchObject([{ kind: 'swap' }]);
 });
 
 test('lists a redemption instead of its transfer', () => {

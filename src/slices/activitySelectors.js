@@ -1,16 +1,25 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { buildActivity } from '../ethereum/activity';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createEntry, listIncomingEntries, mergeEntries } from '../ethereum/activity';
 import { selectOrders } from './ordersSlice';
 import { selectRedemptions } from './redemptionsSlice';
 import { selectWalletTransactions } from './transactionsSlice';
 import { selectTransfers } from './transfersSlice';
 import { selectActiveWallet, selectWalletById, selectWallets } from './walletsSlice';
 
-const selectWalletActivity = createSelector(
-  [selectWalletById, selectWalletTransactions, selectTransfers, selectRedemptions, selectOrders],
-  (wallet, transactions, transfers, redemptions, orders) =>
-    wallet ? buildActivity(wallet, { transactions, transfers, redemptions, orders }) : [],
+// Memoized per record, so that a change to one transaction does not rebuild the whole history.
+const getTransactionEntry = weakMapMemoize(createEntry);
+
+const selectTransactionEntries = createSelector([selectWalletTransactions], transactions =>
+  transactions.map(transaction => getTransactionEntry(transaction)),
 );
+
+const selectIncomingEntries = createSelector(
+  [selectWalletById, selectTransfers, selectRedemptions, selectOrders],
+  (wallet, transfers, redemptions, orders) =>
+    wallet ? listIncomingEntries(wallet, { transfers, redemptions, orders }) : [],
+);
+
+const selectWalletActivity = createSelector([selectTransactionEntries, selectIncomingEntries], mergeEntries);
 
 export function selectActivity(state) {
   return selectWalletActivity(state, selectActiveWallet(state)?.id);

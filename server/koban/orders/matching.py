@@ -4,13 +4,13 @@ Three filters run in order of cost, and none rejects an executable order: a quer
 bound on the order's output, and a quote.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, JSON, ColumnElement, Numeric, String, Uuid, cast, column, literal
+from sqlalchemy import ARRAY, JSON, ColumnElement, Double, Numeric, String, Uuid, cast, column, literal
 from sqlmodel import any_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -43,9 +43,12 @@ class OrderSummary(NamedTuple):
 async def match_orders(session: AsyncSession, graph: PoolGraph) -> Sequence[LimitOrder]:
     """Return the executable orders, oldest first. Those already attempted come last, so none keeps another waiting."""
     bounds = QuoteBounds(graph)
-    mid_rates = await fetch_mid_rates(session, graph)
+    lowest_targets = await fetch_lowest_targets(session)
+    mid_rates = calculate_mid_rates(graph, lowest_targets.keys())
     best_rates = {pair: max(mid_rate, bounds.get_max_rate(*pair)) for pair, mid_rate in mid_rates.items()}
-    orders = await list_orders_within_rates(session, best_rates)
+    reached_rates = {pair: rate for pair, rate in best_rates.items() if rate >= lowest_targets[pair]}
+
+    orders = await list_orders_within_rates(session, reached_rates)
     executable_ids = [
         order.id for order in orders if is_within_bounds(bounds, order) and find_executable_quote(graph, order)
     ]
@@ -59,14 +62,22 @@ async def match_orders(session: AsyncSession, graph: PoolGraph) -> Sequence[Limi
     return result.all()
 
 
-async def fetch_mid_rates(session: AsyncSession, graph: PoolGraph) -> dict[Pair, float]:
-    """Return the mid rate of each pair with an open order, unless a token has lost its listing or its pools."""
+async def fetch_lowest_targets(session: AsyncSession) -> dict[Pair, float]:
+    rows = await session.exec(
+        select(LimitOrder.src_token, LimitOrder.dst_token, cast(func.min(LimitOrder.target_rate), Double))
+        .where(IS_OPEN)
+        .group_by(LimitOrder.src_token, LimitOrder.dst_token)
+    )
+    return {(src_token, dst_token): target_rate / RATE_SCALE for src_token, dst_token, target_rate in rows.all()}
+
+
+def calculate_mid_rates(graph: PoolGraph, pairs: Iterable[Pair]) -> dict[Pair, float]:
+    """Omit a pair if one of its tokens has lost its listing or its pools."""
     token_values = {
         token.address: valuation.rate
         for token in TOKENS
         if token.swappable and (valuation := graph.valuations.get(get_pool_token(token.address)))
     }
-    pairs = await session.exec(select(LimitOrder.src_token, LimitOrder.dst_token).where(IS_OPEN).distinct())
     return {
         (src_token, dst_token): token_values[src_token] / token_values[dst_token]
         for src_token, dst_token in pairs
@@ -88,7 +99,7 @@ async def list_orders_within_rates(session: AsyncSession, rates: Mapping[Pair, f
         .where(LimitOrder.src_token == rate_table.c.src, LimitOrder.dst_token == rate_table.c.dst)
         .where(LimitOrder.target_rate <= rate_table.c.rate)
     )
-    return [OrderSummary(*row) for row in rows]
+    return [OrderSummary(*row) for row in rows.all()]
 
 
 async def mark_touched_orders(

@@ -15,6 +15,11 @@ test('form, sheets and quote states', async ({ app, capture, captureVariants, pa
   await expect(getButton(page, 'Confirm')).toBeEnabled();
   await captureVariants('quote');
 
+  const explainedRows = page.getByRole('button', { name: /^(Minimum received|Price impact|Network fee)/ });
+  for (const row of await explainedRows.all()) await row.click();
+  await capture('explanations');
+  for (const row of await explainedRows.all()) await row.click();
+
   await page.clock.fastForward(31_000);
   await expect(getButton(page, 'Refresh quote')).toBeVisible();
   await capture('expired');

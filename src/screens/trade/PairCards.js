@@ -10,6 +10,7 @@ import { TOKENS } from '../../ethereum/catalog';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ANIMATION_MS, MIN_TOUCH_SIZE, radius } from '../../theme/metrics';
+import { removeGrouping } from '../../utils/orderText';
 import { flipPair, replacePairToken } from './tradePair';
 
 const SWAPPABLE_TOKENS = TOKENS.filter(token => token.swappable);
@@ -25,16 +26,24 @@ export function PairCards({ pair, onChangePair, srcCard, dstCard }) {
     transform: [{ rotate: withTiming(`${flipCount * 180}deg`, { duration: ANIMATION_MS }) }],
   }));
 
+  function changePair(nextPair) {
+    // An amount follows its token to the other side.
+    if (nextPair.srcToken === pair.dstToken) {
+      srcCard.onChangeText(removeGrouping(dstCard.value));
+    }
+    onChangePair(nextPair);
+  }
+
   function handleFlip() {
     haptics.trigger('selection');
     setFlipCount(flipCount + 1);
-    onChangePair(flipPair(pair));
+    changePair(flipPair(pair));
   }
 
   function handleSelect(token) {
     // The picker's rows can still be pressed while it closes.
     if (pickerSide) {
-      onChangePair(replacePairToken(pair, pickerSide, token));
+      changePair(replacePairToken(pair, pickerSide, token));
     }
   }
 

@@ -12,18 +12,13 @@ import { calculateMinPayout, createOrder, ORDER_FEE_BPS } from '../../../ethereu
 import { useNotificationSetting } from '../../../hooks/useNotificationSetting';
 import { selectActiveWallet } from '../../../slices/walletsSlice';
 import { formatTokenAmount, MISSING_VALUE } from '../../../utils/format';
+import { DistanceRow } from '../DistanceRow';
 import { PairCards } from '../PairCards';
 import { LimitNotices } from './LimitNotices';
 import { OrderReviewSheet } from './OrderReviewSheet';
 import { TargetPriceCard } from './TargetPriceCard';
-import { useLimitForm } from './useLimitForm';
+import { EXPIRY_OPTIONS, useLimitForm } from './useLimitForm';
 import { WorsePriceNotice } from './WorsePriceNotice';
-
-const EXPIRY_OPTIONS = [
-  { value: 1, label: '1 day' },
-  { value: 7, label: '7 days' },
-  { value: 30, label: '30 days' },
-];
 
 export function LimitForm({ pair, prefill, onChangePair, onPlaced }) {
   const wallet = useSelector(selectActiveWallet);
@@ -85,6 +80,7 @@ export function LimitForm({ pair, prefill, onChangePair, onPlaced }) {
           <Text color="textSecondary">Expires in</Text>
           <ChipGroup options={EXPIRY_OPTIONS} value={expiryDays} onChange={form.setExpiryDays} />
         </View>
+        <DistanceRow targetRate={targetRate} view={price.view} />
         <DetailRow label="Minimum order" value={terms ? `$${terms.minValueUsd}` : MISSING_VALUE} />
       </View>
       <OrderReviewSheet review={review} onClose={() => setReview(null)} onPlaced={handlePlaced} />

@@ -76,6 +76,31 @@ test('clears the price when the pair changes', async () => {
   expect(screen.getByLabelText('Target price')).toHaveDisplayValue('');
 });
 
+test('sells the received amount when the pair flips', async () => {
+  await renderLimitPanel();
+  await enterOrder(PURCHASE);
+
+  await pressButton('Switch tokens');
+
+  expect(screen.getByLabelText('You sell')).toHaveDisplayValue('0.7992');
+});
+
+test('takes the duration from the route parameters', async () => {
+  const params = { tab: 'limit', srcToken: USDC.address, dstToken: ETHER.address, amount: '1', expiryDays: 1 };
+
+  await renderLimitPanel({ params });
+
+  expect(getButton('1 day')).toBeSelected();
+});
+
+test('shows how far a typed price is from the market', async () => {
+  await renderLimitPanel();
+
+  await enterOrder(PURCHASE);
+
+  expect(screen.getByText('−13.79%')).toBeOnTheScreen();
+});
+
 test.each([
   ['The smallest order is $20', { ...PURCHASE, amount: '19' }, {}],
   ['Choose a price that the market hasn’t reached', { ...PURCHASE, price: '3000' }, {}],
@@ -153,6 +178,16 @@ test('approves later orders too when the user chooses it', async () => {
   expect(chainApi.getPooledTransactions()).toMatchObject([
     { data: encodeApprove(config.settlementAddress, MaxUint256) },
   ]);
+});
+
+test('withdraws the choice of approval while the signed one is being broadcast', async () => {
+  const { chainApi } = await openReview({ allowances: {} });
+  chainApi.broadcastTransaction.mockReturnValue(new Promise(() => {}));
+
+  await signStep('Approve USDC');
+
+  expect(screen.getByText('Approve exactly 2,000 USDC')).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox')).toBeNull();
 });
 
 test('asks for a new approval right after a fill spent the previous one', async () => {

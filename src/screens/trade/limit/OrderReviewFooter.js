@@ -6,13 +6,14 @@ import { FooterNote } from '../../../components/FooterNote';
 import { Notice } from '../../../components/Notice';
 import { StepButton } from '../../../components/StepButton';
 import { selectIsOffline } from '../../../slices/connectionSlice';
+import { isRevocation } from '../../../utils/transactionText';
 
 function explainStep(step) {
   if (!step) return 'Signing is free and moves nothing.';
   if (step.intent.kind === 'wrap') {
     return 'Orders sell WETH, the token form of ETH. It stays in your wallet, and swaps back one to one.';
   }
-  if (step.intent.amountIn === '0') {
+  if (isRevocation(step.intent)) {
     return 'This token needs its approval set to zero before it can change. Finish both steps, so that your other orders stay covered.';
   }
   return 'An approval moves no tokens. Koban’s contract can use it only for orders that you sign.';

@@ -12,6 +12,7 @@ import { getPriceTokens } from '../../../ethereum/orderPrice';
 import { formatTokenAmount } from '../../../utils/format';
 import { formatExactPrice, formatOrderTime } from '../../../utils/orderText';
 import { ReviewAmount } from '../ReviewAmount';
+import { SigningWalletRow } from '../SigningWalletRow';
 import { OrderReviewFooter } from './OrderReviewFooter';
 import { useOrderReview } from './useOrderReview';
 
@@ -48,7 +49,7 @@ export function OrderReviewSheet({ review, onClose, onPlaced }) {
   );
 }
 
-function ReviewFigures({ review: { order, view }, flow }) {
+function ReviewFigures({ review: { order, walletId, view }, flow }) {
   const { srcToken, dstToken } = getOrderPair(order);
   const { baseToken, quoteToken } = getPriceTokens(view);
   const srcAmount = BigInt(order.srcAmount);
@@ -65,6 +66,7 @@ function ReviewFigures({ review: { order, view }, flow }) {
       />
       <OrderFundingWarning tokenAddress={view.srcToken.address} spentAmount={srcAmount} />
       <View>
+        <SigningWalletRow walletId={walletId} />
         <DetailRow
           label="Target price"
           value={`1 ${baseToken.symbol} = ${formatExactPrice(order.targetRate, view)} ${quoteToken.symbol}`}

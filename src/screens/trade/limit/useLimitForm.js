@@ -19,6 +19,12 @@ import { useOrderFunding } from './useOrderFunding';
 import { useOrderTerms } from './useOrderTerms';
 import { useTargetPrice } from './useTargetPrice';
 
+export const EXPIRY_OPTIONS = [
+  { value: 1, label: '1 day' },
+  { value: 7, label: '7 days' },
+  { value: 30, label: '30 days' },
+];
+
 const DEFAULT_EXPIRY_DAYS = 7;
 
 /** The Limit form's fields, and the reason why it cannot be reviewed yet. `prefill` holds route parameters. */
@@ -41,6 +47,7 @@ export function useLimitForm(pair, prefill) {
   if (prefill?.amount && prefill !== appliedPrefill) {
     setAppliedPrefill(prefill);
     setAmountText(formatAmountInput(prefill.amount, srcToken.decimals));
+    if (EXPIRY_OPTIONS.some(({ value }) => value === prefill.expiryDays)) setExpiryDays(prefill.expiryDays);
   }
 
   const { amount, error: amountError } = validateAmount(amountText, srcToken, funding.sellableAmount);

@@ -25,7 +25,7 @@ export function useOrderReview(review, onPlaced) {
     [review, isUnlimited],
   );
   const steps = [...wrapSteps, ...approvalSteps];
-  const flow = useTransactionSteps(steps);
+  const flow = useTransactionSteps(steps, review?.walletId);
 
   const placement = useAsyncAction(async () => {
     const signer = await requestSigner(review.walletId, { reason: describeOrder(review.order) });
@@ -44,6 +44,6 @@ export function useOrderReview(review, onPlaced) {
   }
 
   const firstApprovalStatus = flow.statuses[wrapSteps.length];
-  const canChangeApproval = firstApprovalStatus === 'current';
+  const canChangeApproval = firstApprovalStatus === 'current' && !flow.isSubmitting;
   return { steps, flow, placement, isUnlimited, canChangeApproval, setIsUnlimited, resetReview };
 }

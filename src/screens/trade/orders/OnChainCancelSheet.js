@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { requestOrderCancel } from '../../../actions/orderActions';
 import { ActionError } from '../../../components/ActionError';
 import { DetailRow } from '../../../components/DetailRow';
@@ -15,12 +15,14 @@ import { createCancelOrderIntent } from '../../../ethereum/order';
 import { useServices } from '../../../hooks/useServices';
 import { useTransactionSteps } from '../../../hooks/useTransactionSteps';
 import { Routes } from '../../../navigation/routes';
+import { selectWallets } from '../../../slices/walletsSlice';
 import { describeOrder } from '../../../utils/orderText';
 
 export function OnChainCancelSheet({ order, isVisible, onClose }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { settlementAddress } = useServices().config;
+  const walletId = useSelector(state => selectWallets(state).find(({ address }) => address === order.maker)?.id);
   // Each refetch replaces `order`, and a new step would be simulated again.
   const { id, srcToken, dstToken, srcAmount, nonce } = order;
   const step = useMemo(
@@ -33,9 +35,9 @@ export function OnChainCancelSheet({ order, isVisible, onClose }) {
     }),
     [dispatch, id, srcToken, dstToken, srcAmount, nonce, settlementAddress],
   );
-  const flow = useTransactionSteps(isVisible ? [step] : []);
+  const flow = useTransactionSteps(isVisible ? [step] : [], walletId);
   // The contract reverts only for a nonce that is already used.
-  const isAlreadyClosed = flow.error?.code === 'simulation_reverted';
+  const isAlreadyClosed = flow.statuses[0] === 'done' || flow.error?.code === 'simulation_reverted';
 
   function handleSubmitted(transactionId) {
     onClose();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -39,9 +40,17 @@ export function OrderBrowser({ onCreateOrder }) {
   }
 
   function openPrefilledForm() {
-    const { srcToken, dstToken, srcAmount, targetRate } = selectedOrder;
+    const { srcToken, dstToken, srcAmount, targetRate, createdAt, expiresAt } = selectedOrder;
+    const expiryDays = Math.round(dayjs(expiresAt).diff(createdAt, 'day', true));
     closeModal();
-    navigateToTab(navigation, Routes.TRADE, { tab: 'limit', srcToken, dstToken, amount: srcAmount, targetRate });
+    navigateToTab(navigation, Routes.TRADE, {
+      tab: 'limit',
+      srcToken,
+      dstToken,
+      amount: srcAmount,
+      targetRate,
+      expiryDays,
+    });
   }
 
   const tabOptions = ORDER_TABS.map(({ value, label }) => ({

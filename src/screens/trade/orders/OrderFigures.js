@@ -3,12 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useSelector } from 'react-redux';
 import { DetailRow } from '../../../components/DetailRow';
 import { calculateExecutionRate, getOrderPair } from '../../../ethereum/order';
-import { calculateDistancePercent, createPriceView } from '../../../ethereum/orderPrice';
+import { createPriceView } from '../../../ethereum/orderPrice';
 import { Routes } from '../../../navigation/routes';
 import { selectActiveWallet, selectWallets } from '../../../slices/walletsSlice';
-import { formatSignedPercent, shortenHex } from '../../../utils/format';
+import { shortenHex } from '../../../utils/format';
 import { formatOrderAmount, formatOrderPrice } from '../../../utils/orderText';
-import { useMarketRate } from '../useMarketRate';
+import { DistanceRow } from '../DistanceRow';
 
 /** The rows that matter for the order's status. `onNavigate` runs before another screen opens. */
 export function OrderFigures({ order, onNavigate }) {
@@ -24,16 +24,6 @@ export function OrderFigures({ order, onNavigate }) {
       {order.status === 'filled' && <FillRows order={order} view={view} onNavigate={onNavigate} />}
     </>
   );
-}
-
-function DistanceRow({ targetRate, view }) {
-  const marketRate = useMarketRate(view);
-
-  if (marketRate >= Number(targetRate)) {
-    return <DetailRow label="Distance to target" value="Reached" valueColor="positive" />;
-  }
-  const distancePercent = marketRate && calculateDistancePercent(targetRate, marketRate, view);
-  return <DetailRow label="Distance to target" value={formatSignedPercent(distancePercent)} />;
 }
 
 function FillRows({ order, view, onNavigate }) {

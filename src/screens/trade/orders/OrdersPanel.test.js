@@ -67,6 +67,18 @@ test('removes a cancelled order from Open', async () => {
   expect(screen.getByText('No open orders')).toBeOnTheScreen();
 });
 
+test('passes the duration of an edited order to the form', async () => {
+  const dates = { createdAt: '2027-01-01T12:01:30Z', expiresAt: '2027-01-31T12:00:00Z' };
+  const { getCurrentRoute } = await renderOrders([dates]);
+
+  await pressButton(new RegExp(`^${TITLE}`));
+  await pressButton('Edit');
+  await advanceTime();
+  await pressButton('Edit order');
+
+  expect(getCurrentRoute().params.params).toMatchObject({ tab: 'limit', expiryDays: 30 });
+});
+
 test('shows the server’s message when the cancel comes after the fill was signed', async () => {
   await renderOrders([{ statusReason: 'fill_pending' }]);
 

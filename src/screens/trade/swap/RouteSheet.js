@@ -15,8 +15,8 @@ export function RouteSheet({ quote, isVisible, onClose }) {
   return (
     <Sheet isVisible={isVisible} title="Route" onClose={onClose}>
       <Text color="textSecondary">
-        Koban compares Uniswap’s pools and picks those that leave you the most after the network fee. It adds no fee of
-        its own.
+        A pool is a market for one pair of tokens. Koban compares Uniswap’s pools and picks those that leave you the
+        most. Their fees are already in the quote.
       </Text>
       {quote.routes.map((route, routeIndex) => (
         <Card key={routeIndex}>

@@ -4,6 +4,7 @@ import { Routes } from '../../../navigation/routes';
 import { getErrorMessage } from '../../../utils/errors';
 import { formatFee } from '../../../utils/transactionText';
 import { PriceImpactNotice } from './PriceImpactNotice';
+import { WrapNotice } from './WrapNotice';
 
 /** What stands in the way of the swap in `form`, each with its remedy. */
 export function SwapNotices({ form, srcToken }) {
@@ -29,6 +30,7 @@ export function SwapNotices({ form, srcToken }) {
         <Notice action={receiveAction}>You need {formatFee(plan.shortfallWei)} more to cover the network fee.</Notice>
       )}
       {quote && <PriceImpactNotice quote={quote} />}
+      {quote && <WrapNotice quote={quote} />}
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useSelector } from 'react-redux';
 import { PresetButtons } from '../../../components/PresetButtons';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { Routes } from '../../../navigation/routes';
+import { selectActiveWallet } from '../../../slices/walletsSlice';
 import { formatTokenAmount } from '../../../utils/format';
 import { PairCards } from '../PairCards';
 import { QuoteDetails } from './QuoteDetails';
@@ -21,22 +23,16 @@ const PERCENT_OPTIONS = [
 
 export function SwapPanel({ pair, prefill, slippageBps, onChangePair, onEditSlippage }) {
   const navigation = useNavigation();
+  const wallet = useSelector(selectActiveWallet);
   const form = useSwapForm(pair, prefill);
   // A copy of what the user confirmed. Only their own Refresh in the review changes it.
   const [review, setReview] = useState(null);
   const { input, quote, plan } = form;
   const outputText = quote ? formatTokenAmount(quote.dstAmount, pair.dstToken.decimals) : '';
 
-  function handleChangePair(nextPair) {
-    if (nextPair.srcToken === pair.dstToken) {
-      input.setText(outputText.replace(/,/g, ''));
-    }
-    onChangePair(nextPair);
-  }
-
   function handleConfirm() {
     Keyboard.dismiss();
-    setReview({ quote, slippageBps, approvalSteps: plan.approvalSteps, fees: form.fees });
+    setReview({ walletId: wallet.id, quote, slippageBps, approvalSteps: plan.approvalSteps, fees: form.fees });
   }
 
   function handleSubmitted(transactionId) {
@@ -58,7 +54,7 @@ export function SwapPanel({ pair, prefill, slippageBps, onChangePair, onEditSlip
     <ScreenBody footer={footer}>
       <PairCards
         pair={pair}
-        onChangePair={handleChangePair}
+        onChangePair={onChangePair}
         srcCard={{ label: 'You pay', value: input.text, error: input.error, onChangeText: input.setText }}
         dstCard={{
           label: 'You receive',

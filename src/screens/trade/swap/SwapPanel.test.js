@@ -53,6 +53,15 @@ test('inverts the rate on a tap', async () => {
   expect(screen.getByText('1 USDC = 0.00034483 ETH')).toBeOnTheScreen();
 });
 
+test('explains the price impact on a tap', async () => {
+  await renderTradeScreen();
+  await enterAmount('1');
+
+  await pressButton(/Price impact/);
+
+  expect(screen.getByText(/How far your own trade moves the price/)).toBeOnTheScreen();
+});
+
 test('recalculates the minimum received for a new slippage', async () => {
   await renderTradeScreen();
   await enterAmount('1');
@@ -72,13 +81,19 @@ test('fills in a share of the balance', async () => {
   expect(screen.getByLabelText('You pay')).toHaveDisplayValue('1.5');
 });
 
-test('rounds a share down to seven significant digits, but not Max for a token', async () => {
+test('rounds a share down to seven significant digits', async () => {
   await renderTradeScreen({ balances: { USDC: '1234.567891' } });
 
   await pressButton('50%');
+
   expect(screen.getByLabelText('You pay')).toHaveDisplayValue('617.2839');
+});
+
+test('fills in every digit of the balance on Max for a token', async () => {
+  await renderTradeScreen({ balances: { USDC: '1234.567891' } });
 
   await pressButton('Max');
+
   expect(screen.getByLabelText('You pay')).toHaveDisplayValue('1234.567891');
 });
 

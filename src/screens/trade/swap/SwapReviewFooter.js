@@ -6,10 +6,17 @@ import { ConfirmationField, isConfirmationTyped } from '../../../components/Conf
 import { FooterNote } from '../../../components/FooterNote';
 import { StepButton } from '../../../components/StepButton';
 import { hasSevereImpact } from '../../../ethereum/swapRules';
+import { isRevocation } from '../../../utils/transactionText';
 import { QuoteCountdown } from './QuoteCountdown';
 import { useQuoteCountdown } from './useQuoteCountdown';
 
 const CONFIRMATION_WORD = 'confirm';
+
+function explainApproval(intent) {
+  return isRevocation(intent)
+    ? 'This token needs its approval set to zero before it can change.'
+    : 'An approval lets Uniswap take this amount when you swap. No tokens move yet.';
+}
 
 /** The review's next action. Give it a new `key` for each quote, so that a typed confirmation covers only one. */
 export function SwapReviewFooter({ quote, flow, refresh, onSubmitted }) {
@@ -22,7 +29,7 @@ export function SwapReviewFooter({ quote, flow, refresh, onSubmitted }) {
     if (flow.nextStep.intent.kind === 'approve') {
       return (
         <>
-          <FooterNote>Lets Uniswap use this amount. No tokens move yet.</FooterNote>
+          <FooterNote>{explainApproval(flow.nextStep.intent)}</FooterNote>
           <StepButton flow={flow} />
         </>
       );

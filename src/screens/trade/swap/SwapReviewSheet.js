@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { DetailRow } from '../../../components/DetailRow';
 import { NetworkFeeRow } from '../../../components/NetworkFeeRow';
 import { OrderFundingWarning } from '../../../components/OrderFundingWarning';
 import { QueueNotice } from '../../../components/QueueNotice';
@@ -9,12 +8,14 @@ import { getToken } from '../../../ethereum/catalog';
 import { getQuoteKind } from '../../../ethereum/swapIntent';
 import { formatTokenAmount } from '../../../utils/format';
 import { ReviewAmount } from '../ReviewAmount';
+import { SigningWalletRow } from '../SigningWalletRow';
+import { MinReceivedRow } from './MinReceivedRow';
 import { PriceImpactNotice } from './PriceImpactNotice';
 import { SwapReviewFooter } from './SwapReviewFooter';
-import { formatMinReceived } from './swapText';
 import { useSwapReview } from './useSwapReview';
+import { WrapNotice } from './WrapNotice';
 
-/** Visible while `review`, `{ quote, slippageBps, approvalSteps, fees }`, is not null. */
+/** Visible while `review`, `{ walletId, quote, slippageBps, approvalSteps, fees }`, is not null. */
 export function SwapReviewSheet({ review, onChange, onClose, onSubmitted }) {
   const { steps, flow, refresh, remainingFeeWei } = useSwapReview(review, onChange);
 
@@ -36,14 +37,14 @@ export function SwapReviewSheet({ review, onChange, onClose, onSubmitted }) {
       onClose={onClose}
       onHide={refresh.clearError}
     >
-      {review && <ReviewFigures quote={review.quote} slippageBps={review.slippageBps} feeWei={remainingFeeWei} />}
+      {review && <ReviewFigures review={review} feeWei={remainingFeeWei} />}
       {!flow.hasStarted && <QueueNotice />}
       {steps.length > 1 && <StepList steps={steps} statuses={flow.statuses} />}
     </Sheet>
   );
 }
 
-function ReviewFigures({ quote, slippageBps, feeWei }) {
+function ReviewFigures({ review: { walletId, quote, slippageBps }, feeWei }) {
   const dstToken = getToken(quote.dstToken);
   const srcAmount = BigInt(quote.srcAmount);
   const dstAmount = BigInt(quote.dstAmount);
@@ -63,9 +64,11 @@ function ReviewFigures({ quote, slippageBps, feeWei }) {
         <ReviewAmount label="You receive" token={dstToken} amount={dstAmount} />
       )}
       <PriceImpactNotice quote={quote} />
+      <WrapNotice quote={quote} />
       <OrderFundingWarning tokenAddress={quote.srcToken} spentAmount={srcAmount} />
       <View>
-        {isSwap && <DetailRow label="Minimum received" value={formatMinReceived(quote, slippageBps)} />}
+        <SigningWalletRow walletId={walletId} />
+        {isSwap && <MinReceivedRow quote={quote} slippageBps={slippageBps} />}
         <NetworkFeeRow feeWei={feeWei} />
       </View>
     </>

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { id as hashText } from 'ethers';
 import {
   advanceTime,
   answerQuoteRequest,
@@ -8,7 +9,7 @@ import {
   pressButton,
   renderTradeScreen,
 } from '../../../../test/swapScreen';
-import { enterPin } from '../../../../test/wallet';
+import { addTestWallet, enterPin, TEST_ADDRESS } from '../../../../test/wallet';
 import { ApiError } from '../../../api/httpClient';
 import { CONTRACTS, WETH } from '../../../ethereum/catalog';
 import { encodeApprove, encodeDeposit } from '../../../ethereum/erc20';
@@ -43,6 +44,27 @@ test('signs the minimum that the review shows', async () => {
   await signStep('Swap now');
 
   expect(chainApi.getPooledTransactions().map(decodeMinAmountOut)).toEqual([2_885_500_000n]);
+});
+
+describe('when another wallet becomes active during the review', () => {
+  let testContext;
+
+  beforeEach(async () => {
+    testContext = await openReview(USDC_HOLDER);
+    await signStep('Approve USDC');
+    await act(() => addTestWallet(testContext, { privateKey: hashText('second wallet'), name: 'Savings' }));
+    await mineBlock(testContext);
+  });
+
+  test('still names the reviewed wallet', () => {
+    expect(screen.getByText('Main wallet')).toBeOnTheScreen();
+  });
+
+  test('signs with the reviewed wallet', async () => {
+    await signStep('Swap now');
+
+    expect(testContext.chainApi.getPooledTransactions()).toMatchObject([{ from: TEST_ADDRESS }]);
+  });
 });
 
 test('opens the transaction once the swap is submitted', async () => {

@@ -22,10 +22,9 @@ export function getPriceImpactColor(quote) {
   return hasHighImpact(quote) ? 'warning' : 'text';
 }
 
-export function formatRate({ srcToken, dstToken, srcAmount, dstAmount }, isInverted) {
-  return isInverted
-    ? formatExchangeRate({ fromToken: dstToken, toToken: srcToken, amountIn: dstAmount, amountOut: srcAmount })
-    : formatExchangeRate({ fromToken: srcToken, toToken: dstToken, amountIn: srcAmount, amountOut: dstAmount });
+export function formatRate({ srcToken, dstToken, srcAmount, dstAmount }, isReversed) {
+  const trade = { fromToken: srcToken, toToken: dstToken, amountIn: srcAmount, amountOut: dstAmount };
+  return formatExchangeRate(trade, isReversed);
 }
 
 export function formatMinReceived(quote, slippageBps) {

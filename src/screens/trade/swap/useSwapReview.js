@@ -14,7 +14,7 @@ const TITLES_BY_KIND = { swap: 'Swap', wrap: 'Wrap', unwrap: 'Unwrap' };
 export function useSwapReview(review, setReview) {
   const dispatch = useDispatch();
   const steps = useMemo(() => (review ? [...review.approvalSteps, createSwapStep(review)] : []), [review]);
-  const flow = useTransactionSteps(steps);
+  const flow = useTransactionSteps(steps, review?.walletId);
 
   const refresh = useAsyncAction(async () => {
     const { srcToken, dstToken, srcAmount } = review.quote;

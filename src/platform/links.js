@@ -1,7 +1,8 @@
-import { Linking } from 'react-native';
+import { Linking, Platform, Settings } from 'react-native';
 
 export const links = {
-  getInitialUrl: () => Linking.getInitialURL(),
+  // Linking.getInitialURL() is always null in an iOS app with a scene. SceneDelegate.swift sets `initialUrl` instead.
+  getInitialUrl: async () => (Platform.OS === 'ios' ? (Settings.get('initialUrl') ?? null) : Linking.getInitialURL()),
   openSettings: () => Linking.openSettings(),
 
   subscribe(listener) {

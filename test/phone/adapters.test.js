@@ -1,10 +1,11 @@
-import { databaseRows, keychainItems } from './nativeModules';
+import { databaseRows, keychainItems, userDefaults } from './nativeModules';
 import { Buffer } from 'node:buffer';
-import { NativeModules, Platform } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 import { biometrics } from '../../src/platform/biometrics';
 import { camera } from '../../src/platform/camera';
 import { createNativePlatform } from '../../src/platform/createNativePlatform';
 import { filePicker } from '../../src/platform/filePicker';
+import { links } from '../../src/platform/links';
 import { createNotifications } from '../../src/platform/notifications';
 import { screenProtection } from '../../src/platform/screenProtection';
 import { share } from '../../src/platform/share';
@@ -124,6 +125,17 @@ describe('notifications', () => {
 
     expect(listener.mock.calls).toEqual([[NOTIFICATION.data]]);
   });
+});
+
+test('links returns the URL that launched the app', async () => {
+  const url = 'ethereum:0x70997970C51812dc3A010C7d01b50e0d17dc79C8';
+  if (Platform.OS === 'ios') {
+    userDefaults.initialUrl = url;
+  } else {
+    Linking.getInitialURL.mockResolvedValueOnce(url);
+  }
+
+  expect(await links.getInitialUrl()).toBe(url);
 });
 
 test('share writes a file and opens the share sheet with it', async () => {

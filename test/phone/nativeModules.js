@@ -5,8 +5,14 @@ import { NativeModules } from 'react-native';
 
 const EVENT_EMITTER_METHODS = { addListener: jest.fn(), removeListeners: jest.fn() };
 
+// Deprecation notices about the code of react-native-webview and react-native-reanimated-skeleton.
+const LIBRARY_WARNING_PATTERN = /^Deep imports .*react-native-webview|^\[Reanimated\] Dependencies should only be used/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => LIBRARY_WARNING_PATTERN.test(message) || printWarning(message, ...details);
+
 export const keychainItems = new Map();
 export const databaseRows = new Map();
+export const userDefaults = {};
 
 Object.assign(NativeModules, {
   CaptureProtection: { ...EVENT_EMITTER_METHODS, prevent: jest.fn(), preventScreenshot: jest.fn() },
@@ -61,6 +67,7 @@ Object.assign(NativeModules, {
     isBase64File: async () => false,
     open: jest.fn(async () => ({ success: true })),
   },
+  SettingsManager: { getConstants: () => ({ settings: userDefaults }) },
 });
 
 function copyToArrayBuffer(buffer) {

@@ -17,9 +17,20 @@ function QrScannerView({ isActive, onScan, onError, style }) {
   const device = useCameraDevice('back');
   const qrOutput = useQrOutput({ onScan, onError });
 
-  return device ? (
-    <Camera device={device} outputs={[qrOutput]} isActive={isActive} onError={onError} style={style} />
-  ) : null;
+  if (!device) {
+    return null;
+  }
+  return (
+    <Camera
+      device={device}
+      outputs={[qrOutput]}
+      isActive={isActive}
+      // Android's default preview is a SurfaceView, which supports neither view layering nor transforms.
+      implementationMode="compatible"
+      onError={onError}
+      style={style}
+    />
+  );
 }
 
 export const camera = { requestAccess, QrScannerView };

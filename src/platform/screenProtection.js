@@ -1,9 +1,17 @@
 import { CaptureProtection } from 'react-native-capture-protection';
+import { darkColors } from '../theme/colors';
 
-// AppDelegate and MainActivity cover the app switcher, for every screen.
-const CAPTURE_KINDS = { screenshot: true, record: true };
+// During a recording, iOS covers the phone's own display too. The library's default cover is blank.
+const RECORDING_COVER = {
+  text: 'Stop screen recording or sharing',
+  textColor: darkColors.text,
+  backgroundColor: darkColors.background,
+};
 
+/** Leaves out the app switcher, which SceneDelegate and MainActivity cover for every screen. */
 export const screenProtection = {
   setCaptureBlocked: isBlocked =>
-    isBlocked ? CaptureProtection.prevent(CAPTURE_KINDS) : CaptureProtection.allow(CAPTURE_KINDS),
+    isBlocked
+      ? CaptureProtection.prevent({ screenshot: true, record: RECORDING_COVER })
+      : CaptureProtection.allow({ screenshot: true, record: true }),
 };

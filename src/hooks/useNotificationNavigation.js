@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { getToken } from '../ethereum/catalog';
 import { navigateToTab, Routes } from '../navigation/routes';
+import { useDeferredNavigation } from './useDeferredNavigation';
 import { useServices } from './useServices';
 
 function openNotification(navigation, { kind, tokenAddress }) {
@@ -16,11 +16,8 @@ function openNotification(navigation, { kind, tokenAddress }) {
 
 /** Opens the screen that a pressed notification is about. */
 export function useNotificationNavigation() {
-  const navigation = useNavigation();
   const { notifications } = useServices().platform;
+  const queueNotification = useDeferredNavigation(openNotification);
 
-  useEffect(
-    () => notifications.subscribeToPress(data => openNotification(navigation, data)),
-    [navigation, notifications],
-  );
+  useEffect(() => notifications.subscribeToPress(queueNotification), [notifications, queueNotification]);
 }

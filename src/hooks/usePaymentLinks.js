@@ -1,27 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useEffect } from 'react';
 import { isPaymentUri } from '../ethereum/paymentUri';
 import { Routes } from '../navigation/routes';
-import { selectIsLocked } from '../slices/lockSlice';
+import { useDeferredNavigation } from './useDeferredNavigation';
 import { useServices } from './useServices';
 
-/** Opens Send for an `ethereum:` link. A link that arrives while the app is locked waits for the unlock. */
+function openLink(navigation, url) {
+  if (isPaymentUri(url)) {
+    navigation.navigate(Routes.SEND, { paymentUri: url }, { pop: true });
+  }
+}
+
+/** Opens Send for an `ethereum:` link. */
 export function usePaymentLinks() {
-  const navigation = useNavigation();
   const { links } = useServices().platform;
-  const isLocked = useSelector(selectIsLocked);
-  const [url, setUrl] = useState(null);
+  const queueLink = useDeferredNavigation(openLink);
 
   useEffect(() => {
-    links.getInitialUrl().then(initialUrl => initialUrl && setUrl(initialUrl));
-    return links.subscribe(setUrl);
-  }, [links]);
-
-  useEffect(() => {
-    if (url && isPaymentUri(url) && !isLocked) {
-      navigation.navigate(Routes.SEND, { paymentUri: url }, { pop: true });
-      setUrl(null);
-    }
-  }, [isLocked, navigation, url]);
+    links.getInitialUrl().then(initialUrl => initialUrl && queueLink(initialUrl));
+    return links.subscribe(queueLink);
+  }, [links, queueLink]);
 }

@@ -56,7 +56,8 @@ export function ChartCanvas({ model, levels }) {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS maps role="slider" to no trait, so VoiceOver could not step through the candles.
+          accessibilityRole="adjustable"
           aria-label="Price chart"
           aria-valuetext={describeSlot(model, legendIndex)}
           accessibilityActions={STEP_ACTIONS}

@@ -22,7 +22,10 @@ const TABS = [
   { value: 'orders', label: 'Orders' },
 ];
 
-/** Route parameters, all optional: `tab`, the addresses `srcToken` and `dstToken`, and `amount` in base units. */
+/**
+ * Route parameters, all optional: `tab`, the addresses `srcToken` and `dstToken`, `amount` in base units, and for Limit
+ * `targetRate` and `expiryDays`.
+ */
 export function TradeScreen({ navigation, route }) {
   const { tab, setTab, pair, setPair } = useTradeSelection(route.params);
   // Not persisted, so that a tolerance raised for one swap does not apply to every later one.

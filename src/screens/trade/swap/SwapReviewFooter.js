@@ -15,7 +15,7 @@ const CONFIRMATION_WORD = 'confirm';
 function explainApproval(intent) {
   return isRevocation(intent)
     ? 'This token needs its approval set to zero before it can change.'
-    : 'An approval lets Uniswap take this amount when you swap. No tokens move yet.';
+    : 'Approving lets Uniswap use this amount. Nothing moves yet.';
 }
 
 /** The review's next action. Give it a new `key` for each quote, so that a typed confirmation covers only one. */

@@ -46,6 +46,10 @@
       textarea {
         outline: none;
       }
+      /* As in Yoga, which does not shrink a view unless asked to. */
+      svg {
+        flex-shrink: 0;
+      }
       /* react-native-safe-area-context measures this element, so the app gets a phone's insets. */
       body > div[style*='safe-area-inset'] {
         padding: 47px 0 24px !important;

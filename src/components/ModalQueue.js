@@ -56,6 +56,12 @@ export function useModalQueue(isRequested) {
   return { isPresented, releaseModal: () => dispatch({ type: 'unmounted', id }) };
 }
 
+/** Returns whether a modal is open, waiting or still closing, or an overlay has suspended modals. */
+export function useHasOpenModal() {
+  const { requestIds, mountedId, suspensionCount } = useContext(StateContext);
+  return requestIds.length > 0 || mountedId !== null || suspensionCount > 0;
+}
+
 /** Hides every modal while `isSuspended`, since a native modal would cover the lock screen. */
 export function useSuspendModals(isSuspended) {
   const dispatch = useContext(DispatchContext);

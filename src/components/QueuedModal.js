@@ -6,6 +6,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ANIMATION_MS } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { useModalQueue } from './ModalQueue';
+import { PrivacyOverlay } from './PrivacyOverlay';
+import { ToastHost } from './Toast';
 
 /** The base of sheets and dialogs. `onClose` asks the owner to close it; `onHide` runs after it has closed. */
 export function QueuedModal({ isVisible, onClose, onHide, layoutStyle, children, ...modalProps }) {
@@ -44,6 +46,8 @@ export function QueuedModal({ isVisible, onClose, onHide, layoutStyle, children,
       <KeyboardAvoidingView behavior="padding" style={[styles.layout, layoutStyle]}>
         {lastChildren}
       </KeyboardAvoidingView>
+      {isPresented && <ToastHost />}
+      <PrivacyOverlay />
     </Modal>
   );
 }

@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { radius, spacing } from '../theme/metrics';
+import { ANIMATION_MS, radius, spacing, TAB_BAR_HEIGHT } from '../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -12,37 +14,61 @@ const TOAST_TONES = {
   neutral: { icon: CircleCheck, durationMs: 2500 },
   negative: { icon: CircleAlert, durationMs: 5000 },
 };
+// A footer with one button.
+const FOOTER_HEIGHT = 74;
 
-const TOAST_CONFIG = { message: ({ text1, props }) => <ToastMessage icon={props.icon} message={text1} /> };
+const listeners = new Set();
 
 export function showToast(message, tone = 'neutral') {
-  const { icon, durationMs } = TOAST_TONES[tone];
-  Toast.show({ text1: message, visibilityTime: durationMs, props: { icon } });
+  listeners.forEach(listener => listener({ message, ...TOAST_TONES[tone] }));
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Displays the messages of `showToast`. Mount it once, above every screen. */
+/** Displays the messages of `showToast`. A native modal covers the root's host, so each modal mounts its own. */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  return <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + spacing.xs} />;
+  const [toast, setToast] = useState(null);
+
+  useEffect(() => {
+    listeners.add(setToast);
+    return () => listeners.delete(setToast);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(() => setToast(null), toast.durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return toast && <ToastMessage icon={toast.icon} message={toast.message} />;
 }
 
+/** Floats above the tab bar, the keyboard and the primary button, and lets touches through. */
 function ToastMessage({ icon, message }) {
   const styles = useStyles();
-  if (!message) return null;
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
+  const bottom = Math.max(keyboardHeight, insets.bottom + TAB_BAR_HEIGHT) + FOOTER_HEIGHT;
+
   return (
-    <View style={styles.toast}>
-      <Icon icon={icon} size={18} color="background" />
-      <Text weight="medium" color="background" style={styles.message}>
-        {message}
-      </Text>
-    </View>
+    <Animated.View
+      entering={FadeInDown.duration(ANIMATION_MS)}
+      exiting={FadeOut.duration(ANIMATION_MS)}
+      style={[styles.container, { bottom }]}
+    >
+      <View style={styles.toast}>
+        <Icon icon={icon} size={18} color="background" />
+        <Text weight="medium" color="background" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
   toast: {
-    maxWidth: '90%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -2,10 +2,11 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useSuspendModals } from '../../components/ModalQueue';
+import { PrivacyOverlay } from '../../components/PrivacyOverlay';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { UnlockContext } from '../../hooks/useUnlock';
 import { appUnlocked, selectIsLocked } from '../../slices/lockSlice';
 import { selectHasPin } from '../../slices/walletsSlice';
-import { PrivacyOverlay } from './PrivacyOverlay';
 import { UnlockOverlay } from './UnlockOverlay';
 import { useAutoLock } from './useAutoLock';
 import { VaultLoader } from './VaultLoader';
@@ -18,11 +19,12 @@ export function UnlockProvider({ children }) {
   const dispatch = useDispatch();
   const isLocked = useSelector(selectIsLocked);
   const hasPin = useSelector(selectHasPin);
-  const isForeground = useAutoLock();
+  const isForeground = useIsForeground();
   const [prompt, setPrompt] = useState(null);
   const resolvePromptRef = useRef(null);
   const isCovered = isLocked || prompt !== null;
   useSuspendModals(isCovered);
+  useAutoLock();
 
   // A second request, such as a double tap, is cancelled: one PIN entry approves one action.
   const requestDataKey = useCallback(async ({ reason } = {}) => {
@@ -63,7 +65,7 @@ export function UnlockProvider({ children }) {
         />
       )}
       {isLocked && <UnlockOverlay isForeground={isForeground} onUnlock={() => dispatch(appUnlocked())} />}
-      {!isForeground && <PrivacyOverlay />}
+      <PrivacyOverlay />
     </VaultLoader>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { appLocked } from '../../slices/lockSlice';
 import { selectHasPin } from '../../slices/walletsSlice';
@@ -16,10 +16,9 @@ function isLockDue(start) {
   return wallElapsedMs < 0 || Math.max(wallElapsedMs, now.monotonicMs - start.monotonicMs) >= AUTO_LOCK_MS;
 }
 
-/** Locks the app when it returns after a minute in the background. Returns whether the app is in the foreground. */
+/** Locks the app when it returns after a minute in the background. */
 export function useAutoLock() {
   const { platform, store } = useServices();
-  const [isForeground, setIsForeground] = useState(platform.appState.getCurrent() === 'active');
 
   useEffect(() => {
     let backgroundStart = null;
@@ -39,7 +38,6 @@ export function useAutoLock() {
         }
         backgroundStart = null;
       }
-      setIsForeground(appState === 'active');
     }
 
     handleAppState(platform.appState.getCurrent());
@@ -50,6 +48,4 @@ export function useAutoLock() {
       lockApp();
     };
   }, [platform, store]);
-
-  return isForeground;
 }

@@ -1,10 +1,14 @@
 import { View } from 'react-native';
-import { Logo } from '../../components/Logo';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useIsForeground } from '../hooks/useIsForeground';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { Logo } from './Logo';
 
 /** Hides balances and secrets from the app switcher. */
 export function PrivacyOverlay() {
   const styles = useStyles();
+
+  const isForeground = useIsForeground();
+  if (isForeground) return null;
 
   return (
     <View accessible role="img" aria-label="Koban is hidden" style={styles.overlay}>

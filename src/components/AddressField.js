@@ -1,25 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
-import { useServices } from '../hooks/useServices';
 import { fonts } from '../theme/typography';
 import { IconButton } from './IconButton';
+import { PasteLink } from './PasteLink';
 import { TextField } from './TextField';
-import { TextLink } from './TextLink';
-import { showToast } from './Toast';
 
 /** A text field that shows a whole address, with Paste while it is empty and Clear afterwards. */
 export function AddressField({ value, onChangeText, right, ...fieldProps }) {
-  const { clipboard } = useServices().platform;
-
-  async function pasteText() {
-    const text = (await clipboard.getText()).trim();
-    if (text) {
-      onChangeText(text);
-    } else {
-      showToast('Copy an address first');
-    }
-  }
-
   return (
     <TextField
       placeholder="Ethereum address"
@@ -37,7 +24,7 @@ export function AddressField({ value, onChangeText, right, ...fieldProps }) {
       right={
         <>
           {value === '' ? (
-            <TextLink label="Paste" onPress={pasteText} />
+            <PasteLink onPaste={onChangeText} />
           ) : (
             <IconButton
               icon={X}

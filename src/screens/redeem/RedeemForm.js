@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDispatch, useSelector } from 'react-redux';
 import { redeemCode } from '../../actions/redemptionActions';
@@ -6,11 +6,10 @@ import { Button } from '../../components/Button';
 import { DetailRow } from '../../components/DetailRow';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { PasteLink } from '../../components/PasteLink';
 import { ScreenBody } from '../../components/ScreenBody';
 import { TextField } from '../../components/TextField';
-import { TextLink } from '../../components/TextLink';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useServices } from '../../hooks/useServices';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import { selectActiveWallet } from '../../slices/walletsSlice';
 import { fonts } from '../../theme/typography';
@@ -20,10 +19,11 @@ import { CODE_LENGTH, formatCode, normalizeCode } from './codeInput';
 import { GiftCard } from './GiftCard';
 
 const MAX_INPUT_LENGTH = 40;
+// Android's composing keyboards repeat letters when the value is rewritten, except in a password field.
+const KEYBOARD_TYPE = Platform.select({ android: 'visible-password', ios: 'ascii-capable' });
 
 export function RedeemForm({ code, onChangeCode, onRedeemed }) {
   const dispatch = useDispatch();
-  const { clipboard } = useServices().platform;
   const wallet = useSelector(selectActiveWallet);
   const isOffline = useSelector(selectIsOffline);
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
@@ -50,9 +50,9 @@ export function RedeemForm({ code, onChangeCode, onRedeemed }) {
         hint={`${CODE_LENGTH} letters and digits`}
         error={request.error ? getErrorMessage(request.error) : lengthError}
         placeholder="XXXX XXXX XXXX"
-        right={<TextLink label="Paste" onPress={async () => changeCode(await clipboard.getText())} />}
+        right={<PasteLink onPaste={changeCode} />}
         inputStyle={styles.code}
-        keyboardType="ascii-capable"
+        keyboardType={KEYBOARD_TYPE}
         enterKeyHint="done"
         autoCapitalize="characters"
         autoComplete="off"

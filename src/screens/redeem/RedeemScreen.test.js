@@ -44,6 +44,14 @@ test('pastes a code in groups of four', async () => {
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('M4TD 9XHB 7Q2K');
 });
 
+test('keeps the typed code when the clipboard is empty', async () => {
+  await renderFormWithCode('M4TD');
+
+  await pressButton('Paste');
+
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('M4TD');
+});
+
 test('explains a code that is too long', async () => {
   await renderFormWithCode(`${CODE}X`);
 

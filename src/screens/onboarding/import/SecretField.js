@@ -1,6 +1,6 @@
 import { Platform, StyleSheet } from 'react-native';
+import { PasteLink } from '../../../components/PasteLink';
 import { TextField } from '../../../components/TextField';
-import { TextLink } from '../../../components/TextLink';
 import { showToast } from '../../../components/Toast';
 import { useServices } from '../../../hooks/useServices';
 
@@ -18,12 +18,7 @@ export const NO_LEARNING_PROPS = {
 export function SecretField({ value, onChangeText, ...fieldProps }) {
   const { clipboard } = useServices().platform;
 
-  async function handlePaste() {
-    const text = await clipboard.getText();
-    if (!text) {
-      showToast('The clipboard is empty');
-      return;
-    }
+  function handlePaste(text) {
     onChangeText(text);
     clipboard.setText('');
     showToast('Pasted, and cleared from the clipboard');
@@ -35,7 +30,7 @@ export function SecretField({ value, onChangeText, ...fieldProps }) {
       value={value}
       onChangeText={onChangeText}
       inputStyle={styles.input}
-      right={value === '' && <TextLink label="Paste" onPress={handlePaste} style={styles.paste} />}
+      right={value === '' && <PasteLink onPaste={handlePaste} style={styles.paste} />}
       {...NO_LEARNING_PROPS}
       {...fieldProps}
     />

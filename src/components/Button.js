@@ -43,7 +43,7 @@ export function Button({
       ) : (
         <>
           {icon && <Icon icon={icon} size={iconSize} color={color} />}
-          <Text variant={textVariant} weight="semibold" color={color} numberOfLines={1} style={styles.label}>
+          <Text variant={textVariant} weight="semibold" color={color} align="center" style={styles.label}>
             {label}
           </Text>
         </>

@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, spacing } from '../theme/metrics';
 import { Button } from './Button';
@@ -20,6 +22,13 @@ export function ConfirmDialog({
   children,
 }) {
   const styles = useStyles();
+  const scrollViewRef = useRef(null);
+
+  // The keyboard shortens the dialog, whose field is at the end.
+  function revealField() {
+    if (KeyboardController.isVisible()) scrollViewRef.current.scrollToEnd({ animated: false });
+  }
+
   return (
     <QueuedModal
       isVisible={isVisible}
@@ -30,7 +39,12 @@ export function ConfirmDialog({
       layoutStyle={styles.layout}
     >
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          ref={scrollViewRef}
+          onLayout={revealField}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
           <Text role="heading" variant="heading" align="center">
             {title}
           </Text>

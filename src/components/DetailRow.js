@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A label and its value. `value` is text, which wraps instead of truncating, or an element. */
-export function DetailRow({ label, value, valueColor = 'text', icon, onPress }) {
+export function DetailRow({ label, value, valueColor = 'text', icon, ...touchableProps }) {
   const content = (
     <>
       <Text color="textSecondary">{label}</Text>
@@ -23,9 +23,9 @@ export function DetailRow({ label, value, valueColor = 'text', icon, onPress }) 
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!touchableProps.onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={onPress} hitSlop={6} style={styles.row}>
+    <Touchable hitSlop={6} style={styles.row} {...touchableProps}>
       {content}
     </Touchable>
   );

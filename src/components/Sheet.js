@@ -4,8 +4,10 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { ANIMATION_MS, radius, spacing } from '../theme/metrics';
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { QueuedModal } from './QueuedModal';
 import { Text } from './Text';
@@ -17,6 +19,7 @@ const CLOSE_VELOCITY = 800;
 export function Sheet({ isVisible, onClose, onHide, title, footer, isScrollable = true, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.value }] }));
 
@@ -50,13 +53,13 @@ export function Sheet({ isVisible, onClose, onHide, title, footer, isScrollable 
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" {...scrollViewProps}>
               {children}
             </ScrollView>
           ) : (
             children
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <Footer hasDivider={isOverflowing}>{footer}</Footer>}
         </Animated.View>
       </GestureHandlerRootView>
     </QueuedModal>
@@ -78,6 +81,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', paddingVertical: 5, paddingLeft: spacing.lg, paddingRight: 5 },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  footer: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 }));

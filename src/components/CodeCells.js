@@ -9,7 +9,7 @@ import { useTheme } from '../theme/useTheme';
 const DIGIT_COUNT = 6;
 const SHAKE_OFFSETS = [-10, 10, -6, 6, 0];
 const SHAKE_STEP_MS = 50;
-const NO_AUTOFILL_PROPS = { autoComplete: 'off', importantForAutofill: 'no' };
+const NO_AUTOFILL_PROPS = { autoComplete: 'off', importantForAutofill: 'no', textContentType: 'none' };
 // Screen readers use the labelled input; the cells only mirror it.
 const CELL_TEXT_PROPS = { 'aria-hidden': true, maxFontSizeMultiplier: 1.2 };
 

@@ -68,6 +68,17 @@ describe('Create wallet', () => {
     expect(getWallets()).toEqual([]);
   });
 
+  test('asks for a new PIN with empty cells after Start again', async () => {
+    await startFlow('Create wallet');
+    await pressControl('Back up later');
+    await typePin('123456', 'New PIN');
+    await typeText('Confirm PIN', '12');
+
+    await pressControl('Start again');
+
+    expect(screen.getByLabelText('New PIN')).toHaveDisplayValue('');
+  });
+
   test('offers biometrics after the PIN on a phone that has them', async () => {
     await services.platform.biometrics.setType('faceId');
     await startFlow('Create wallet');

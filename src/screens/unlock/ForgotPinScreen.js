@@ -8,7 +8,6 @@ import { Heading } from '../../components/Heading';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Text } from '../../components/Text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { selectBiometryType, selectIsBiometricsEnabled } from '../../slices/lockSlice';
 import { selectWallets } from '../../slices/walletsSlice';
@@ -42,7 +41,7 @@ export function ForgotPinScreen({ onBack }) {
     >
       <Heading
         title="Forgot your PIN?"
-        description="Nobody can reset it. Erase the wallets on this phone, then import each one again from its recovery phrase, file or key."
+        description="Nobody can reset it. Erase the wallets on this phone, then import each one again from its recovery phrase, file or key. Erasing also signs you out and clears your address book."
       />
       {isBiometricsEnabled && (
         <Notice tone="positive" icon={biometry.icon} title="No need to erase.">
@@ -60,9 +59,6 @@ export function ForgotPinScreen({ onBack }) {
         error={wipe.error && getErrorMessage(wipe.error)}
         onChangeText={setConfirmation}
       />
-      <Text variant="secondary" color="textSecondary">
-        This also signs you out and clears your address book.
-      </Text>
     </Screen>
   );
 }

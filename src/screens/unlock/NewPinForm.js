@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Button } from '../../components/Button';
 import { getErrorMessage } from '../../utils/errors';
 import { PinForm } from './PinForm';
 
@@ -18,10 +19,14 @@ export function NewPinForm({ title, onSubmit }) {
     return true;
   }
 
+  function restartEntry(message) {
+    setFirstPin(null);
+    setErrorMessage(message);
+  }
+
   async function handleSecondPin(pin) {
     if (pin !== firstPin) {
-      setFirstPin(null);
-      setErrorMessage('The PINs didn’t match. Start again.');
+      restartEntry('The PINs didn’t match. Start again.');
       return false;
     }
     try {
@@ -50,8 +55,10 @@ export function NewPinForm({ title, onSubmit }) {
       description="Enter the same 6 digits again. Koban can’t reset a forgotten PIN."
       label="Confirm PIN"
       error={errorMessage}
-      note={isEasyToGuess(firstPin) ? 'This PIN is easy to guess. You can change it in Profile.' : null}
+      note={isEasyToGuess(firstPin) ? 'This PIN is easy to guess.' : null}
       onSubmit={handleSecondPin}
-    />
+    >
+      <Button variant="text" label="Start again" onPress={() => restartEntry(null)} />
+    </PinForm>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, AppState, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { CodeCells } from '../../components/CodeCells';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
@@ -27,6 +28,18 @@ export function PinForm({ title, description, label, error, note, disabled = fal
       cellsRef.current.focus();
     }
   }, [disabled]);
+
+  // Android opens no keyboard while another window, such as a closing sheet or the biometric prompt, has the focus.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || disabled) return undefined;
+    const subscription = AppState.addEventListener('focus', () => KeyboardController.setFocusTo('current'));
+    return () => subscription.remove();
+  }, [disabled]);
+
+  // A new `label` asks for another PIN, so the digits typed for the previous one are discarded.
+  useEffect(() => {
+    cellsRef.current.clear();
+  }, [label]);
 
   // The cells stay enabled while a PIN is checked, because disabling them would close the number pad.
   async function handleFilled(pin) {

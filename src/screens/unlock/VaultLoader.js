@@ -4,6 +4,7 @@ import { loadVault } from '../../actions/lockActions';
 import { LockArt } from '../../components/art/LockArt';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { selectIsVaultLoaded } from '../../slices/lockSlice';
@@ -19,6 +20,8 @@ export function VaultLoader({ isForeground, children }) {
   const isLoaded = useSelector(selectIsVaultLoaded);
   const load = useAsyncAction(() => dispatch(loadVault()));
   const startLoading = useEffectEvent(load.run);
+  const errorMessage = load.error instanceof AppError ? load.error.message : KEYCHAIN_FAILURE_MESSAGE;
+  useAnnouncement(load.error && errorMessage);
 
   // iOS may launch the app for a background fetch while the phone, and so the keychain, is locked.
   useEffect(() => {
@@ -44,7 +47,7 @@ export function VaultLoader({ isForeground, children }) {
       <StateView
         art={<LockArt />}
         title="Can’t open your wallets"
-        message={load.error instanceof AppError ? load.error.message : KEYCHAIN_FAILURE_MESSAGE}
+        message={errorMessage}
         action={{ label: 'Retry', onPress: load.run }}
       />
     </Screen>

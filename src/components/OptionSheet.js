@@ -1,8 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
-import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { ListRow } from './ListRow';
+import { SelectedMark } from './SelectedMark';
 import { Sheet } from './Sheet';
 
 export function OptionSheet({ isVisible, title, options, value, onChange, onClose }) {
@@ -23,7 +22,7 @@ export function OptionSheet({ isVisible, title, options, value, onChange, onClos
             left={option.icon && <IconCircle icon={option.icon} />}
             title={option.label}
             subtitle={option.description}
-            right={option.value === value && <Icon icon={Check} size={20} color="accentText" strokeWidth={2.4} />}
+            right={option.value === value && <SelectedMark />}
             onPress={() => selectOption(option)}
           />
         ))}

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
@@ -11,10 +10,10 @@ import { spacing } from '../theme/metrics';
 import { formatTokenAmount } from '../utils/format';
 import { searchTokens } from '../utils/searchTokens';
 import { SearchArt } from './art/SearchArt';
-import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { RowFigures } from './RowFigures';
 import { SearchField } from './SearchField';
+import { SelectedMark } from './SelectedMark';
 import { Sheet } from './Sheet';
 import { StateView } from './StateView';
 import { TokenLogo } from './TokenLogo';
@@ -85,7 +84,7 @@ function TokenRow({ token, isSelected, onSelect }) {
       right={
         <>
           {balance > 0n && <RowFigures primary={formatTokenAmount(balance, token.decimals)} secondary={fiatValue} />}
-          {isSelected && <Icon icon={Check} size={20} color="accentText" strokeWidth={2.4} />}
+          {isSelected && <SelectedMark />}
         </>
       }
       onPress={() => onSelect(token)}

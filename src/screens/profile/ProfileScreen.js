@@ -15,12 +15,14 @@ import { selectWallets } from '../../slices/walletsSlice';
 import { AccountCard } from './account/AccountCard';
 import { NotificationsRow } from './account/NotificationsRow';
 import { SignOutRow } from './account/SignOutRow';
+import { useApprovals } from './approvals/useApprovals';
 import { AppearanceRow, CurrencyRow } from './PreferenceRows';
 import { SecurityRows } from './security/SecurityRows';
 
 export function ProfileScreen({ navigation }) {
   const { device } = useServices().platform;
   const walletCount = useSelector(selectWallets).length;
+  const approvalCount = useApprovals().groups?.flatMap(group => group.approvals).length;
 
   return (
     <Screen header={<TabHeader title="Profile" />} hasTabBar>
@@ -34,7 +36,12 @@ export function ProfileScreen({ navigation }) {
           onPress={() => navigation.navigate(Routes.WALLETS)}
         />
         <SettingsRow icon={BookUser} label="Address book" onPress={() => navigation.navigate(Routes.ADDRESS_BOOK)} />
-        <SettingsRow icon={LockOpen} label="Token approvals" onPress={() => navigation.navigate(Routes.APPROVALS)} />
+        <SettingsRow
+          icon={LockOpen}
+          label="Token approvals"
+          value={approvalCount}
+          onPress={() => navigation.navigate(Routes.APPROVALS)}
+        />
         <SettingsRow icon={Gift} label="Redeem a code" onPress={() => navigation.navigate(Routes.REDEEM)} />
       </View>
       <View>

@@ -37,7 +37,7 @@ export function AccountCard() {
       <ListRow
         left={<IconCircle icon={UserRound} size={44} color="ink" background="accent" />}
         title="Sign in or sign up"
-        subtitle="For limit orders, alerts and gifts"
+        subtitle="Orders, alerts and gifts"
         right={chevron}
         style={styles.card}
         onPress={() => navigation.navigate(Routes.SIGN_IN)}

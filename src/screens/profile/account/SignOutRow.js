@@ -28,7 +28,7 @@ function SignOutControl() {
       <ConfirmDialog
         isVisible={isConfirming}
         title="Sign out?"
-        message="Your wallets stay on this phone. It won’t get notifications until you sign in again."
+        message="Your wallets stay on this phone. You won’t get notifications here until you sign in again."
         confirmLabel="Sign out"
         isLoading={request.isRunning}
         onConfirm={request.run}

@@ -30,7 +30,7 @@ export function ApprovalsScreen({ navigation }) {
       );
     }
     if (error) {
-      return <ErrorState error={error} onRetry={reload} />;
+      return <ErrorState title="Your approvals didn’t load" error={error} onRetry={reload} />;
     }
     if (!groups) {
       return <SkeletonRows rowCount={3} />;
@@ -40,7 +40,7 @@ export function ApprovalsScreen({ navigation }) {
         <StateView
           art={<ShieldArt />}
           title="No approvals"
-          message="The contracts that Koban trades through can’t use any of this wallet’s tokens."
+          message="Before you trade a token, you approve the amount that the trade may take. Unused approvals show here."
           action={{ label: 'Swap tokens', onPress: () => navigateToTab(navigation, Routes.TRADE, { tab: 'swap' }) }}
         />
       );
@@ -48,9 +48,9 @@ export function ApprovalsScreen({ navigation }) {
     return (
       <ScreenBody>
         <OfflineBanner message="Revoking is paused." />
-        <Text>
-          The contracts that Koban trades through may use these tokens. Approvals that you gave to other contracts are
-          not listed.
+        <Text color="textSecondary">
+          An approval lets a swap or limit order take a token from this wallet. Approvals for other apps’ contracts
+          aren’t listed.
         </Text>
         {groups.map(group => (
           <View key={group.title}>

@@ -6,6 +6,7 @@ import { advanceTime, mineBlock, pressButton } from '../../../../test/swapScreen
 import { addTestWallet, enterPin, TEST_ADDRESS } from '../../../../test/wallet';
 import { ApiError } from '../../../api/httpClient';
 import { CONTRACTS, ETHER_ADDRESS, getTokenBySymbol } from '../../../ethereum/catalog';
+import { ProfileScreen } from '../ProfileScreen';
 import { ApprovalsScreen } from './ApprovalsScreen';
 
 jest.useFakeTimers();
@@ -48,6 +49,13 @@ test('shows a revocation as pending, and removes the row once it is mined', asyn
   await mineBlock(services);
 
   expect(screen.getByRole('heading', { name: 'No approvals' })).toBeOnTheScreen();
+});
+
+test('counts the approvals in Profile', async () => {
+  await renderScreen(ProfileScreen, { services });
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Token approvals' })).toHaveTextContent(/1$/);
 });
 
 test('loads the allowances again on Retry', async () => {

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { ActionError } from '../../../components/ActionError';
 import { NetworkFeeRow } from '../../../components/NetworkFeeRow';
 import { OrderFundingWarning } from '../../../components/OrderFundingWarning';
@@ -9,13 +10,15 @@ import { Text } from '../../../components/Text';
 import { createApproveIntent } from '../../../ethereum/intents';
 import { useServices } from '../../../hooks/useServices';
 import { useTransactionSteps } from '../../../hooks/useTransactionSteps';
+import { selectActiveWallet } from '../../../slices/walletsSlice';
 import { ApprovalRow } from './ApprovalRow';
 
 /** Visible while `approval` is not null. */
 export function RevokeSheet({ approval, onClose }) {
   const { settlementAddress } = useServices().config;
+  const wallet = useSelector(selectActiveWallet);
   const steps = useMemo(() => (approval ? [createRevokeStep(approval)] : []), [approval]);
-  const flow = useTransactionSteps(steps);
+  const flow = useTransactionSteps(steps, wallet?.id);
 
   return (
     <Sheet
@@ -28,8 +31,8 @@ export function RevokeSheet({ approval, onClose }) {
         <>
           <ApprovalRow approval={approval} />
           <Text color="textSecondary">
-            This contract will no longer be able to use your {approval.token.symbol}. Koban asks again the next time a
-            trade needs it.
+            Your {approval.token.symbol} stays in your wallet. Koban asks for a new approval the next time a trade needs
+            it.
           </Text>
           {approval.spender === settlementAddress && (
             <OrderFundingWarning tokenAddress={approval.token.address} isRevoking />

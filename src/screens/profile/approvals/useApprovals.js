@@ -3,7 +3,6 @@ import { useSelector } from 'react-redux';
 import { CONTRACTS, TOKENS } from '../../../ethereum/catalog';
 import { usePolledResource } from '../../../hooks/usePolledResource';
 import { useServices } from '../../../hooks/useServices';
-import { selectIsOffline } from '../../../slices/connectionSlice';
 import { selectPendingTransactions } from '../../../slices/transactionsSlice';
 import { selectActiveWallet } from '../../../slices/walletsSlice';
 
@@ -14,7 +13,6 @@ const IDLE_INTERVAL_MS = 60_000;
 export function useApprovals() {
   const { chainApi, config } = useServices();
   const owner = useSelector(state => selectActiveWallet(state)?.address);
-  const isOffline = useSelector(selectIsOffline);
 
   const loadGroups = useCallback(async () => {
     async function fetchGroup(title, spender) {
@@ -32,6 +30,6 @@ export function useApprovals() {
   // A change of interval also loads at once, so a revoked approval leaves the list when its transaction confirms.
   const hasPendingTransactions = useSelector(state => selectPendingTransactions(state).length > 0);
   const intervalMs = hasPendingTransactions ? PENDING_INTERVAL_MS : IDLE_INTERVAL_MS;
-  const { data, error, reload } = usePolledResource(loadGroups, { intervalMs, isPaused: isOffline });
+  const { data, error, reload } = usePolledResource(loadGroups, { intervalMs, isPaused: !owner });
   return { groups: data, error, reload };
 }

@@ -33,7 +33,7 @@ function getPendingStep(wallet) {
 }
 
 /** Asks for the backup or restore that `wallet` (by default the active one) still needs, if any. */
-export function BackupBanner({ wallet, style }) {
+export function BackupBanner({ wallet }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const targetWallet = useSelector(state => wallet ?? selectActiveWallet(state));
@@ -44,7 +44,7 @@ export function BackupBanner({ wallet, style }) {
   }
 
   return (
-    <Touchable onPress={() => navigation.navigate(step.route, step.params)} style={[styles.banner, style]}>
+    <Touchable onPress={() => navigation.navigate(step.route, step.params)} style={styles.banner}>
       <IconCircle icon={ShieldAlert} size={40} color="ink" background="accent" />
       <View style={styles.lines}>
         <Text variant="rowTitle">{step.title}</Text>

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { markWalletBackedUp } from '../../../actions/walletActions';
@@ -41,7 +42,10 @@ function BackupSteps({ walletId, phrase }) {
   const dispatch = useDispatch();
   const { haptics } = useServices().platform;
   const [step, setStep] = useState(1);
-  const indicator = <StepIndicator step={step} stepCount={2} />;
+  const header = <ScreenHeader title={<StepIndicator step={step} stepCount={2} />} />;
+
+  // Any way of going back from the quiz shows the words again, without another PIN prompt.
+  usePreventRemove(step === 2, () => setStep(1));
 
   async function handlePass() {
     await dispatch(markWalletBackedUp(walletId));
@@ -49,15 +53,7 @@ function BackupSteps({ walletId, phrase }) {
   }
 
   if (step === 1) {
-    return (
-      <WritePhraseStep phrase={phrase} header={<ScreenHeader title={indicator} />} onContinue={() => setStep(2)} />
-    );
+    return <WritePhraseStep phrase={phrase} header={header} onContinue={() => setStep(2)} />;
   }
-  return (
-    <PhraseQuizStep
-      phrase={phrase}
-      header={<ScreenHeader title={indicator} onBack={() => setStep(1)} />}
-      onPass={handlePass}
-    />
-  );
+  return <PhraseQuizStep phrase={phrase} header={header} onPass={handlePass} />;
 }

@@ -6,14 +6,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { renameWallet } from '../../../actions/walletActions';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { navigateToTab, Routes } from '../../../navigation/routes';
 import { selectActiveWallet, selectWalletById, walletSelected } from '../../../slices/walletsSlice';
+import { NameSheet } from '../NameSheet';
 import { BackupBanner } from './BackupBanner';
 import { RemoveWalletDialog } from './RemoveWalletDialog';
-import { RenameWalletSheet } from './RenameWalletSheet';
 import { WalletCard } from './WalletCard';
 
 export function WalletDetailScreen({ navigation, route }) {
@@ -51,7 +52,14 @@ export function WalletDetailScreen({ navigation, route }) {
         {hasKey && <SettingsRow icon={KeyRound} label="Show private key" onPress={() => revealSecret('privateKey')} />}
         <SettingsRow icon={Trash} label="Remove wallet" isDestructive onPress={() => setVisibleModal('remove')} />
       </View>
-      <RenameWalletSheet wallet={wallet} isVisible={visibleModal === 'rename'} onClose={closeModal} />
+      <NameSheet
+        isVisible={visibleModal === 'rename'}
+        title="Rename wallet"
+        label="Wallet name"
+        name={wallet.name}
+        onSave={text => dispatch(renameWallet(walletId, text))}
+        onClose={closeModal}
+      />
       <RemoveWalletDialog wallet={wallet} isVisible={visibleModal === 'remove'} onClose={closeModal} />
     </Screen>
   );

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { Icon } from '../../../components/Icon';
+import { SelectedMark } from '../../../components/SelectedMark';
 import { Sheet } from '../../../components/Sheet';
 import { useServices } from '../../../hooks/useServices';
 import { Routes } from '../../../navigation/routes';
@@ -48,7 +47,7 @@ export function WalletSwitcherSheet({ isVisible, onClose }) {
             role="radio"
             aria-checked={wallet === activeWallet}
             wallet={wallet}
-            accessory={wallet === activeWallet && <Icon icon={Check} size={20} />}
+            accessory={wallet === activeWallet && <SelectedMark />}
             onPress={() => handleSelect(wallet)}
           />
         ))}

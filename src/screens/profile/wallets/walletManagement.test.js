@@ -48,14 +48,24 @@ describe('Home', () => {
     expect(selectActiveWallet(services.store.getState()).id).toBe(walletId);
     expect(await services.vault.listWallets()).toHaveLength(2);
   });
+});
 
-  test('completes a skipped backup from the banner', async () => {
+describe('backup from the banner', () => {
+  beforeEach(async () => {
     await launchApp(services);
-
     await pressControl(/Back up your wallet/);
     await pressControl('Reveal recovery phrase');
     await enterPin();
     await pressControl('I wrote it down');
+  });
+
+  test('goes back from the quiz to the phrase without another PIN prompt', async () => {
+    await pressControl('Back');
+
+    expect(await readPhrase()).toBe(TEST_PHRASE);
+  });
+
+  test('marks the wallet as backed up after the quiz', async () => {
     await submitQuiz(TEST_PHRASE);
 
     expect(await services.vault.listWallets()).toMatchObject([{ backedUp: true }]);

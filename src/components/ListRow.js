@@ -4,13 +4,23 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A two-line row. Pass `isInset={false}` when the parent already has horizontal padding. */
-export function ListRow({ left, title, subtitle, right, label, isInset = true, style, ...touchableProps }) {
+export function ListRow({
+  left,
+  title,
+  subtitle,
+  right,
+  label,
+  titleLineCount = 1,
+  isInset = true,
+  style,
+  ...touchableProps
+}) {
   const Container = touchableProps.onPress ? Touchable : View;
   return (
     <Container aria-label={label} style={[styles.row, isInset && styles.inset, style]} {...touchableProps}>
       {left}
       <View style={styles.lines}>
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text variant="rowTitle" numberOfLines={titleLineCount}>
           {title}
         </Text>
         {Boolean(subtitle) && (

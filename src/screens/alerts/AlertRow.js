@@ -16,7 +16,7 @@ import { useAlertPrice } from './useAlertPrice';
 
 function describeStatus(alert, price) {
   if (alert.status === 'triggered') return formatDayAndTime(alert.triggeredAt);
-  return price === undefined ? `Checked in ${alert.currency}` : describeDistance(alert.target, price);
+  return price === undefined ? `Follows the ${alert.currency} price` : describeDistance(alert.target, price);
 }
 
 export function AlertRow({ alert, onSelect, onRetarget }) {
@@ -39,6 +39,7 @@ export function AlertRow({ alert, onSelect, onRetarget }) {
         <ListRow
           left={<TokenLogo token={token} />}
           title={describeAlert(alert)}
+          titleLineCount={2}
           subtitle={describeStatus(alert, price)}
           right={isActive && <Badge label="Active" tone="positive" />}
           isInset={false}

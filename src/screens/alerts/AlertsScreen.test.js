@@ -7,6 +7,8 @@ import { connectivityChanged, eventsReceived } from '../../slices/connectionSlic
 import { pricesReceived } from '../../slices/pricesSlice';
 import { AlertsScreen } from './AlertsScreen';
 
+jest.useFakeTimers();
+
 const TRIGGERED_FIELDS = { status: 'triggered', triggeredAt: '2027-01-09T08:12:00Z' };
 
 async function renderAlerts({ alerts = [], permission = 'granted', params } = {}) {
@@ -97,7 +99,7 @@ test('deletes an alert', async () => {
 test('does not compare an alert with a price in another currency', async () => {
   await renderAlerts({ alerts: [createAlertRecord({ currency: 'EUR' })] });
 
-  expect(screen.getByText('Checked in EUR')).toBeOnTheScreen();
+  expect(screen.getByText('Follows the EUR price')).toBeOnTheScreen();
 });
 
 test('lists alerts with a link to the settings when notifications are denied', async () => {

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { StateView } from '../../components/StateView';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Routes } from '../../navigation/routes';
 import { selectBalances, selectBalancesError } from '../../slices/balancesSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
@@ -17,6 +18,7 @@ export function EmptyHoldings({ onRetry }) {
   const hasBalances = useSelector(selectBalances) !== null;
   const errorMessage = useSelector(selectBalancesError);
   const isOffline = useSelector(selectIsOffline);
+  useAnnouncement(!hasBalances && errorMessage);
 
   if (hasBalances) {
     return (

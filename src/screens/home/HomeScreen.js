@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { selectBalances } from '../../slices/balancesSlice';
 import { selectHoldings } from '../../slices/portfolioSelectors';
 import { selectAreSmallBalancesHidden, smallBalanceVisibilityToggled } from '../../slices/settingsSlice';
 import { spacing } from '../../theme/metrics';
@@ -50,6 +51,7 @@ export function HomeScreen() {
         data={visibleHoldings}
         keyExtractor={({ token }) => token.address}
         renderItem={renderHolding}
+        contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={
           <RefreshControl refreshing={refresh.isRunning} onRefresh={refresh.run} tintColor={colors.textSecondary} />
@@ -73,6 +75,8 @@ export function HomeScreen() {
 }
 
 function Overview() {
+  const isWalletEmpty = useSelector(state => selectBalances(state) !== null && selectHoldings(state).length === 0);
+
   return (
     <View style={styles.overview}>
       <View style={styles.summary}>
@@ -82,12 +86,13 @@ function Overview() {
         <BackupBanner />
       </View>
       <WatchlistCards />
-      <HoldingsHeader />
+      {!isWalletEmpty && <HoldingsHeader />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   overview: { gap: spacing.sm },
   summary: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
   footer: { marginVertical: spacing.sm },

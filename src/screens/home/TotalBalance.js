@@ -13,7 +13,14 @@ import { selectPortfolio } from '../../slices/portfolioSelectors';
 import { STALE_PRICE_AGE_MS, selectPricesFetchedAt } from '../../slices/pricesSlice';
 import { balanceVisibilityToggled, selectAreBalancesHidden, selectCurrency } from '../../slices/settingsSlice';
 import { formatRelativeTime } from '../../utils/dates';
-import { HIDDEN_VALUE, formatFiat, formatPercent, formatSignedFiat, getChangeColor } from '../../utils/format';
+import {
+  HIDDEN_VALUE,
+  formatFiat,
+  formatPercent,
+  formatSignedFiat,
+  formatSignedPercent,
+  getChangeColor,
+} from '../../utils/format';
 
 const CLOCK_INTERVAL_MS = 15_000;
 const MAX_LARGE_TOTAL_LENGTH = 13;
@@ -48,16 +55,21 @@ export function TotalBalance() {
       {hasBalances || hasRefreshFailed ? (
         <TotalFigure text={areBalancesHidden ? HIDDEN_VALUE : total} />
       ) : (
-        <SkeletonBlock width={180} height={44} radius={10} />
+        <>
+          <SkeletonBlock width={180} height={44} radius={10} />
+          <SkeletonBlock width={120} height={18} />
+        </>
       )}
       {isStale && (
         <Text variant="secondary" weight="medium" color="textSecondary">
           Last updated {formatRelativeTime(Math.min(balancesUpdatedAt, pricesFetchedAt, now), now)}
         </Text>
       )}
-      {!isStale && change && !areBalancesHidden && (
+      {!isStale && change && (
         <Text variant="secondary" weight="medium" color={getChangeColor(change.percent)} isTabular>
-          {formatSignedFiat(change.value, currency)} ({formatPercent(change.percent)}){' '}
+          {areBalancesHidden
+            ? formatSignedPercent(change.percent)
+            : `${formatSignedFiat(change.value, currency)} (${formatPercent(change.percent)})`}{' '}
           <Text variant="secondary" color="textSecondary">
             24h
           </Text>
@@ -80,7 +92,14 @@ function TotalFigure({ text }) {
   const [units, cents] = text.split('.');
   const variant = text.length > MAX_LARGE_TOTAL_LENGTH ? 'amount' : 'balance';
   return (
-    <Text testID="total-balance" variant={variant} isTabular numberOfLines={1} adjustsFontSizeToFit>
+    <Text
+      testID="total-balance"
+      aria-label={`Total balance: ${text === HIDDEN_VALUE ? 'hidden' : text}`}
+      variant={variant}
+      isTabular
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
       {units}
       {cents && (
         <Text variant={variant} color="textSecondary" isTabular>

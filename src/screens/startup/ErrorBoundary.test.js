@@ -4,6 +4,8 @@ import { createTestServices } from '../../../test/services';
 import { Text } from '../../components/Text';
 import { ErrorBoundary } from './ErrorBoundary';
 
+jest.useFakeTimers();
+
 async function renderCrashedApp() {
   jest.spyOn(console, 'error').mockImplementation();
   const renderContent = jest.fn(() => {

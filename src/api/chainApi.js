@@ -1,58 +1,51 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
+/** @typedef {import('./schema').operations['get_quote']['parameters']['query']} QuoteQuery */
+/** @typedef {import('./schema').operations['delete_transfers']['parameters']['query']} Subscription */
 
-/** Chain reads and broadcasts. No call carries the session token, so none ties an address to a profile. */
+/** Chain reads and broadcasts. No call carries the session token. */
 export function createChainApi({ guest }) {
   return {
-    /** @returns {Promise<Schemas['Balances']['balances']>} */
-    async fetchBalances(address) {
+    /** @type {(address: string) => Promise<Schemas['Balances']['balances']>} */
+    fetchBalances: async address => {
       const { balances } = await guest.get('/chain/balances', { params: { address } });
       return balances;
     },
 
-    /** @returns {Promise<Schemas['Allowances']['allowances']>} */
-    async fetchAllowances(owner, spender) {
+    /** @type {(owner: string, spender: string) => Promise<Schemas['Allowances']['allowances']>} */
+    fetchAllowances: async (owner, spender) => {
       const { allowances } = await guest.get('/chain/allowances', { params: { owner, spender } });
       return allowances;
     },
 
-    /** @returns {Promise<Schemas['ChainAccount']>} */
-    fetchAccount(address) {
-      return guest.get('/chain/account', { params: { address } });
-    },
+    /** @type {(address: string) => Promise<Schemas['ChainAccount']>} */
+    fetchAccount: address => guest.get('/chain/account', { params: { address } }),
 
-    /** @returns {Promise<Schemas['Fees']>} */
-    fetchFees() {
-      return guest.get('/chain/fee');
-    },
+    /** @type {() => Promise<Schemas['Fees']>} */
+    fetchFees: () => guest.get('/chain/fee'),
 
-    /** @param {Schemas['EstimateRequest']} call */
-    async estimateGas(call) {
+    /** @type {(call: Schemas['EstimateRequest']) => Promise<Schemas['GasEstimate']['gasEstimate']>} */
+    estimateGas: async call => {
       const { gasEstimate } = await guest.post('/chain/estimate', call);
       return gasEstimate;
     },
 
-    /** @returns {Promise<Schemas['Quote']>} */
-    fetchQuote({ srcToken, dstToken, srcAmount }) {
-      return guest.get('/quote', { params: { srcToken, dstToken, srcAmount } });
-    },
+    /** @type {(query: QuoteQuery) => Promise<Schemas['Quote']>} */
+    fetchQuote: ({ srcToken, dstToken, srcAmount }) =>
+      guest.get('/quote', { params: { srcToken, dstToken, srcAmount } }),
 
-    broadcastTransaction(rawTransaction) {
-      return guest.post('/chain/broadcast', { rawTransaction });
-    },
+    /** @type {(rawTransaction: string) => Promise<Schemas['BroadcastResult']>} */
+    broadcastTransaction: rawTransaction => guest.post('/chain/broadcast', { rawTransaction }),
 
-    /** @returns {Promise<Schemas['TransactionPublic']>} */
-    fetchTransaction(hash) {
-      return guest.get(`/tx/${hash}`);
-    },
+    /** @type {(hash: string) => Promise<Schemas['TransactionPublic']>} */
+    fetchTransaction: hash => guest.get(`/tx/${hash}`),
 
-    /** @returns {Promise<Schemas['TransferPage']>} */
-    fetchTransfers({ address, subscriptionId }, fromBlock) {
-      return guest.get('/transfers', { params: { address, subscriptionId, fromBlock } });
-    },
+    /** @type {(subscription: Subscription, fromBlock: number) => Promise<Schemas['TransferPage']>} */
+    fetchTransfers: ({ address, subscriptionId }, fromBlock) =>
+      guest.get('/transfers', { params: { address, subscriptionId, fromBlock } }),
 
-    deleteTransfers({ address, subscriptionId }) {
-      return guest.delete('/transfers', { params: { address, subscriptionId } });
-    },
+    /** @type {(subscription: Subscription) => Promise<void>} */
+    deleteTransfers: ({ address, subscriptionId }) =>
+      guest.delete('/transfers', { params: { address, subscriptionId } }),
   };
 }
 

@@ -1,6 +1,6 @@
 export function createCrashReportApi({ guest }) {
   return {
-    /** @param {import('./schema').components['schemas']['CrashReportCreate']} report */
+    /** @type {(report: import('./schema').components['schemas']['CrashReportCreate']) => Promise<void>} */
     sendCrashReport: report => guest.post('/crash-reports', report),
   };
 }

@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { AppError } from '../utils/errors';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 const GATEWAY_ERROR_STATUSES = [502, 504];
 

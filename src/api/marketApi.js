@@ -1,28 +1,21 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
+/** @typedef {import('./schema').operations['get_chart']['parameters']['query']} ChartQuery */
 
 export function createMarketApi({ guest }) {
   return {
-    /** @returns {Promise<Schemas['PricesPublic']>} */
-    fetchPrices(currency) {
-      return guest.get('/prices', { params: { currency } });
-    },
+    /** @type {(currency: Schemas['Currency']) => Promise<Schemas['PricesPublic']>} */
+    fetchPrices: currency => guest.get('/prices', { params: { currency } }),
 
-    /** @returns {Promise<Schemas['SparklinesPublic']>} */
-    fetchSparklines(currency) {
-      return guest.get('/sparklines', { params: { currency } });
-    },
+    /** @type {(currency: Schemas['Currency']) => Promise<Schemas['SparklinesPublic']>} */
+    fetchSparklines: currency => guest.get('/sparklines', { params: { currency } }),
 
     /**
      * With `quotePriceId`, prices are in that token instead of `currency`.
-     * @returns {Promise<Schemas['ChartPublic']>}
+     * @type {(query: ChartQuery) => Promise<Schemas['ChartPublic']>}
      */
-    fetchChart({ priceId, quotePriceId, range, interval, currency }) {
-      return guest.get('/chart', { params: { priceId, quotePriceId, range, interval, currency } });
-    },
+    fetchChart: query => guest.get('/chart', { params: query }),
 
-    /** @returns {Promise<Schemas['MarketStatsPublic']>} */
-    fetchStats(priceId, currency) {
-      return guest.get('/stats', { params: { priceId, currency } });
-    },
+    /** @type {(priceId: string, currency: Schemas['Currency']) => Promise<Schemas['MarketStatsPublic']>} */
+    fetchStats: (priceId, currency) => guest.get('/stats', { params: { priceId, currency } }),
   };
 }

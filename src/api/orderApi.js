@@ -2,28 +2,19 @@
 
 export function createOrderApi({ guest, authenticated }) {
   return {
-    /** @returns {Promise<Schemas['OrderPublic'][]>} */
-    fetchOrders() {
-      return authenticated.get('/orders');
-    },
+    /** @type {() => Promise<Schemas['OrderPublic'][]>} */
+    fetchOrders: () => authenticated.get('/orders'),
 
-    /** @returns {Promise<Schemas['OrderTerms']>} */
-    fetchOrderTerms(srcToken) {
-      return guest.get('/orders/terms', { params: { srcToken } });
-    },
+    /** @type {(srcToken: string) => Promise<Schemas['OrderTerms']>} */
+    fetchOrderTerms: srcToken => guest.get('/orders/terms', { params: { srcToken } }),
 
     /**
      * Sending the same order again returns the stored one.
-     * @param {Schemas['OrderCreate']} signedOrder
-     * @returns {Promise<Schemas['OrderPublic']>}
+     * @type {(signedOrder: Schemas['OrderCreate']) => Promise<Schemas['OrderPublic']>}
      */
-    createOrder(signedOrder) {
-      return authenticated.post('/orders', signedOrder);
-    },
+    createOrder: signedOrder => authenticated.post('/orders', signedOrder),
 
-    /** @returns {Promise<Schemas['OrderPublic']>} */
-    cancelOrder(orderId) {
-      return authenticated.delete(`/orders/${orderId}`);
-    },
+    /** @type {(orderId: Schemas['OrderPublic']['id']) => Promise<Schemas['OrderPublic']>} */
+    cancelOrder: orderId => authenticated.delete(`/orders/${orderId}`),
   };
 }

@@ -1,4 +1,7 @@
-/** The format version of every stored slice. Changing a field's shape needs a new version and a migration. */
+/**
+ * The format version of every stored slice. Changing a field's shape needs a new version and a migration: every release
+ * must open test/stateVersion1.json.
+ */
 export const STATE_VERSION = 1;
 
 /** The fields of each slice that survive a restart, in the order in which they are written. */

@@ -14,7 +14,7 @@ export function createServicesWithFakeApi({ fakeApi = createFakeApi(), ...option
 }
 
 /** The fake API answers in microtasks, so every request has completed by the next turn of the event loop. */
-export function waitForRequests() {
+function waitForRequests() {
   return setImmediate();
 }
 

@@ -4,7 +4,7 @@ import { createBiometrics } from '../dev/standIns/createBiometrics';
 import { createCamera } from '../dev/standIns/createCamera';
 import { createEmitter, createValueEmitter } from '../dev/standIns/createEmitter';
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const items = new Map();
   return {
     items,

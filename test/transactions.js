@@ -13,7 +13,7 @@ import { addTestWallet, TEST_ADDRESS, TEST_PRIVATE_KEY } from './wallet';
 
 export const RECIPIENT = getAddress('0x7c5e1b9ad3f04c68be2d90a1f6c3478e5db2a94f');
 export const USDC = getTokenBySymbol('USDC');
-export const TEST_SIGNER = new Wallet(TEST_PRIVATE_KEY);
+const TEST_SIGNER = new Wallet(TEST_PRIVATE_KEY);
 export const UNREACHABLE_ERROR = new ApiError('unreachable', 'Can’t reach Koban.');
 
 /** Returns test services whose wallet holds 2 ETH and 500 USDC, with shortcuts through the transaction pipeline. */

@@ -1,6 +1,6 @@
 export const LOCKOUT_FAILURE_COUNT = 5;
 export const WIPE_OFFER_FAILURE_COUNT = 10;
-export const LOCKOUT_MS = 60_000;
+const LOCKOUT_MS = 60_000;
 const RECORD_NAME = 'pinFailures';
 
 /**

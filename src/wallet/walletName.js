@@ -1,6 +1,6 @@
 import { AppError } from '../utils/errors';
 
-export const MAX_WALLET_NAME_LENGTH = 30;
+const MAX_WALLET_NAME_LENGTH = 30;
 
 function isNameTaken(name, wallets) {
   return wallets.some(wallet => wallet.name.toLowerCase() === name.toLowerCase());

@@ -8,10 +8,12 @@ from koban.settings import Settings
 
 # Below the app's 10-second request timeout, so that the user sees the cause of a failure.
 SEND_TIMEOUT_SECONDS = 8
+# The replies to RCPT that concern the address (RFC 5321). Any other is temporary or concerns the operator's setup.
+MAILBOX_ERROR_CODES = {501, 550, 551, 553}
 
 
 class EmailDeliveryError(Exception):
-    """The message is the name of the underlying error, since an SMTP reply may quote the recipient."""
+    """The message omits the text of the SMTP reply, which may quote the recipient."""
 
 
 class RecipientRefusedError(EmailDeliveryError):
@@ -33,7 +35,9 @@ async def send_email(settings: Settings, *, recipient: str, subject: str, body: 
                 start_tls=settings.smtp_security == "starttls",
             )
     except aiosmtplib.SMTPRecipientsRefused as error:
-        raise RecipientRefusedError(type(error).__name__) from None
+        reply_code = error.recipients[0].code
+        error_class = RecipientRefusedError if reply_code in MAILBOX_ERROR_CODES else EmailDeliveryError
+        raise error_class(f"RCPT was refused with code {reply_code}") from None
     except (aiosmtplib.SMTPException, OSError) as error:
         raise EmailDeliveryError(type(error).__name__) from None
 

@@ -65,7 +65,15 @@ async def test_existing_profile_keeps_its_currency(client, sign_in, mail_server)
 
 
 @pytest.mark.parametrize(
-    "email", ["trader", "trader@example", f"{EMAIL}\r\nBcc: other@example.com", f"{EMAIL},{EMAIL}"]
+    "email",
+    [
+        "trader",
+        "trader@example",
+        f"{EMAIL}\r\nBcc: other@example.com",
+        f"{EMAIL},{EMAIL}",
+        "=?utf-8?q?two=0D=0Alines?=@example.com",
+        "=?utf-8?q?other=40example.org=2C?=@example.com",
+    ],
 )
 async def test_malformed_address_is_refused(client, mail_server, email):
     response = await request_code(client, email)
@@ -173,12 +181,20 @@ async def test_smtp_outage_leaves_the_previous_code_valid(client, code, mail_ser
     assert response.status_code == 200
 
 
-async def test_refused_recipient_is_reported(client, mail_server):
-    mail_server.refused_recipients.add(EMAIL)
+@pytest.mark.parametrize(
+    ("reply", "expected_code"),
+    [
+        ("550 No such mailbox", "email_refused"),
+        ("451 Try again later", "email_unavailable"),
+        ("554 Relay access denied", "email_unavailable"),
+    ],
+)
+async def test_only_a_mailbox_error_is_attributed_to_the_address(client, mail_server, reply, expected_code):
+    mail_server.refusals_by_recipient[EMAIL] = reply
 
     response = await request_code(client)
 
-    assert response.json()["code"] == "email_refused"
+    assert response.json()["code"] == expected_code
 
 
 async def test_code_is_not_sent_in_cleartext_when_starttls_is_required(client, mail_server, settings, monkeypatch):

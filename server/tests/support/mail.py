@@ -4,19 +4,21 @@ import asyncio
 import email
 import email.policy
 import re
+from functools import partial
 
 import pytest
 from aiosmtpd.smtp import SMTP
 
 
 class MailServer:
-    def __init__(self):
+    def __init__(self, **smtp_options):
         self.messages = []
-        self.refused_recipients = set()
+        self.refusals_by_recipient = {}
+        self._create_protocol = partial(SMTP, self, hostname="localhost", **smtp_options)
 
     async def start(self, port=0):
         loop = asyncio.get_running_loop()
-        self._server = await loop.create_server(lambda: SMTP(self, hostname="localhost"), "127.0.0.1", port)
+        self._server = await loop.create_server(self._create_protocol, "127.0.0.1", port)
         self.port = self._server.sockets[0].getsockname()[1]
 
     def stop(self):
@@ -26,8 +28,8 @@ class MailServer:
         return re.search(r"\b\d{6}\b", self.messages[-1].get_content())[0]
 
     async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802 (aiosmtpd's hook name)
-        if address in self.refused_recipients:
-            return "550 No such mailbox"
+        if address in self.refusals_by_recipient:
+            return self.refusals_by_recipient[address]
         envelope.rcpt_tos.append(address)
         return "250 OK"
 

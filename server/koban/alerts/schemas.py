@@ -1,5 +1,5 @@
 from datetime import datetime
-from decimal import Decimal
+from decimal import Context, Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -8,10 +8,12 @@ from pydantic import AfterValidator, Field, PlainSerializer
 from koban.alerts.models import AlertDirection, AlertStatus
 from koban.schemas import ApiModel, Currency
 
+MAX_TARGET_DIGIT_COUNT = 30
+
 TargetPrice = Annotated[
     Decimal,
-    Field(gt=0, max_digits=30, decimal_places=18),
-    AfterValidator(lambda target: target.normalize()),
+    Field(gt=0, max_digits=MAX_TARGET_DIGIT_COUNT, decimal_places=18),
+    AfterValidator(lambda target: target.normalize(Context(prec=MAX_TARGET_DIGIT_COUNT))),
     PlainSerializer(lambda target: f"{target:f}", return_type=str, when_used="json"),
 ]
 

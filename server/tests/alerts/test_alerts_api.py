@@ -23,10 +23,11 @@ async def test_created_alert_is_listed(user_client, create_alert):
     assert (await user_client.get("/alerts")).json() == [alert]
 
 
-async def test_small_target_is_returned_without_an_exponent(create_alert):
-    response = await create_alert(direction="below", target="0.00000012")
+@pytest.mark.parametrize(("direction", "target"), [("below", "0.00000012"), ("above", "9" * 12 + "." + "9" * 18)])
+async def test_extreme_target_is_returned_exactly(create_alert, direction, target):
+    response = await create_alert(direction=direction, target=target)
 
-    assert response.json()["target"] == "0.00000012"
+    assert response.json()["target"] == target
 
 
 @pytest.mark.parametrize(

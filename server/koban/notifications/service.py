@@ -7,6 +7,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from koban.accounts.models import User, UserSession
+from koban.database import is_any_of
 from koban.events.publisher import publish_events
 from koban.notifications.models import Notification, NotificationEmail, NotificationKind
 from koban.notifications.schemas import PAGE_SIZE, NotificationEvent
@@ -54,13 +55,13 @@ async def delete_notifications(session: AsyncSession, session_id: UUID, notifica
 
 async def _lock_users(session: AsyncSession, user_ids: set[UUID]) -> Sequence[User]:
     """Return the users, locked against deletion. One that is being deleted is skipped: waiting could deadlock."""
-    query = select(User).where(col(User.id).in_(user_ids))
+    query = select(User).where(is_any_of(col(User.id), user_ids))
     return (await session.exec(query.with_for_update(read=True, key_share=True, skip_locked=True))).all()
 
 
 async def _lock_session_ids(session: AsyncSession, user_ids: set[UUID]) -> dict[UUID, list[UUID]]:
     """Return each user's session ids, locked against a concurrent sign-out."""
-    query = select(UserSession.user_id, UserSession.id).where(col(UserSession.user_id).in_(user_ids))
+    query = select(UserSession.user_id, UserSession.id).where(is_any_of(col(UserSession.user_id), user_ids))
     session_ids = defaultdict(list)
     for user_id, session_id in await session.exec(query.with_for_update(read=True, key_share=True, skip_locked=True)):
         session_ids[user_id].append(session_id)

@@ -1,5 +1,7 @@
 import asyncio
 from datetime import timedelta
+from types import SimpleNamespace
+from uuid import uuid4
 
 import pytest
 from sqlmodel import delete
@@ -83,6 +85,14 @@ async def test_deletion_in_progress_does_not_hold_up_other_users(session_factory
     await session.exec(delete(User).filter_by(id=deleted_device.user.id))
 
     await notify_users(session_factory, deleted_device.user, device.user)
+
+    assert len(await fetch_notification_ids(device)) == 1
+
+
+async def test_user_count_may_exceed_the_parameter_limit_of_a_statement(session_factory, device):
+    deleted_users = [SimpleNamespace(id=uuid4()) for _ in range(2**16)]
+
+    await notify_users(session_factory, *deleted_users, device.user)
 
     assert len(await fetch_notification_ids(device)) == 1
 

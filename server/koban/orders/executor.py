@@ -1,6 +1,7 @@
 """The worker's per-block step: signs and broadcasts a fill for each executable order."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
 import structlog
@@ -11,7 +12,7 @@ from koban.node.client import NodeClient
 from koban.node.errors import RpcError
 from koban.node.fees import Fees, fetch_fees
 from koban.node.simulation import RevertError
-from koban.orders.funding import OrderNotFillableError, check_funding, fetch_funding
+from koban.orders.funding import OrderNotFillableError, check_funding, fetch_funding, will_run_maker_code
 from koban.orders.matching import find_executable_quote, match_orders
 from koban.orders.models import LimitOrder, OrderStatus, StatusReason
 from koban.orders.outcomes import apply_fill_outcomes
@@ -32,8 +33,18 @@ MAX_ATTEMPTS_PER_BLOCK = 50
 SETTLEMENT_GAS = 100_000
 # A maker delegated under EIP-7702 runs its own code when it is paid ether, at the executor's expense.
 MAX_GAS_MULTIPLE = 5
+# Two mainnet blocks. A simulation uses the latest block's time, so a later fill would pass it and then revert.
+EXPIRY_MARGIN = timedelta(seconds=24)
 
 logger = structlog.get_logger()
+
+
+def is_gas_covered(quote: Quote, graph: PoolGraph, fees: Fees) -> bool:
+    """Return whether the fee on the quote's output pays for the gas of its fill."""
+    output_wei = quote.dst_amount * graph.valuations[get_pool_token(quote.dst_token)].rate
+    order_fee_wei = output_wei * FEE_BPS / BPS_DENOMINATOR
+    gas_price = fees.base_fee_per_gas + fees.fast.max_priority_fee_per_gas
+    return order_fee_wei >= (quote.gas_estimate + SETTLEMENT_GAS) * gas_price
 
 
 class OrderExecutor:
@@ -56,7 +67,8 @@ class OrderExecutor:
         await apply_fill_outcomes(self._session_factory, self._node)
         graph = self._registry.get_graph()
         async with self._session_factory.begin() as session:
-            orders = await match_orders(session, graph)
+            matched_orders = await match_orders(session, graph)
+        orders = [order for order in matched_orders if order.expires_at > get_utc_now() + EXPIRY_MARGIN]
         attempted_ids = await self._fill_orders(graph, orders) if orders else []
         if len(attempted_ids) < MAX_ATTEMPTS_PER_BLOCK:
             await self._clear_outdated_reasons(executable_ids=attempted_ids)
@@ -85,12 +97,14 @@ class OrderExecutor:
         return attempted_ids
 
     async def _attempt_fill(self, order: LimitOrder, quote: Quote, state: ProjectedState, fees: Fees) -> None:
-        request = build_fill_request(order, quote, self._settings.settlement_address)
+        runs_maker_code = await will_run_maker_code(self._node, order)
+        request = build_fill_request(order, quote, self._settings.settlement_address, is_public=runs_maker_code)
+        may_spend_reserve = not runs_maker_code and is_gas_covered(quote, state.graph, fees)
         try:
             funding = await fetch_funding(self._node, order, self._settings.settlement_address)
             check_funding(order, funding, state.get_pending_amount(order))
             gas_limit = await self._simulate_fill(request, quote)
-            self._check_executor_balance(quote, gas_limit, state, fees)
+            self._check_executor_balance(state, gas_limit * fees.fast.max_fee_per_gas, may_spend_reserve)
         except OrderNotFillableError as error:
             await self._record_refusal(order.id, error)
             return
@@ -106,22 +120,15 @@ class OrderExecutor:
             gas_limit = await self._sender.estimate_gas(request)
         except (RevertError, RpcError) as error:
             # A node's error that is specific to this order must not end the pass for the others.
-            logger.info("fill_simulation_failed", error=type(error).__name__)
+            logger.warning("fill_simulation_failed", reason=str(error))
             raise OrderNotFillableError(OrderStatus.OPEN, StatusReason.FILL_FAILED) from error
         if gas_limit > MAX_GAS_MULTIPLE * (quote.gas_estimate + SETTLEMENT_GAS):
             raise OrderNotFillableError(OrderStatus.OPEN, StatusReason.FILL_FAILED)
         return gas_limit
 
-    def _check_executor_balance(self, quote: Quote, gas_limit: int, state: ProjectedState, fees: Fees) -> None:
-        """Below the reserve, the executor's remaining ether goes only to orders whose fee covers their gas."""
-        output_wei = quote.dst_amount * state.graph.valuations[get_pool_token(quote.dst_token)].rate
-        order_fee_wei = output_wei * FEE_BPS / BPS_DENOMINATOR
-        gas_price = fees.base_fee_per_gas + fees.fast.max_priority_fee_per_gas
-        is_gas_covered = order_fee_wei >= (quote.gas_estimate + SETTLEMENT_GAS) * gas_price
-
+    def _check_executor_balance(self, state: ProjectedState, max_cost_wei: int, may_spend_reserve: bool) -> None:
         is_below_reserve = state.executor_balance_wei < self._settings.executor_reserve_wei
-        can_pay = state.executor_balance_wei >= gas_limit * fees.fast.max_fee_per_gas
-        if not can_pay or (is_below_reserve and not is_gas_covered):
+        if state.executor_balance_wei < max_cost_wei or (is_below_reserve and not may_spend_reserve):
             raise OrderNotFillableError(OrderStatus.OPEN, StatusReason.GAS_RESERVE)
 
     async def _record_refusal(self, order_id: UUID, error: OrderNotFillableError) -> None:

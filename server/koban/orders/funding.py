@@ -1,10 +1,10 @@
-"""Checks at fill time that the maker's wallet still backs an order."""
+"""Checks the maker's wallet at fill time."""
 
 from datetime import timedelta
 from typing import NamedTuple
 
 from koban.catalog.erc20 import ALLOWANCE, BALANCE_OF
-from koban.catalog.tokens import get_token
+from koban.catalog.tokens import ETHER_ADDRESS, get_token
 from koban.database import get_utc_now
 from koban.node.client import NodeClient
 from koban.node.types import Call
@@ -43,6 +43,11 @@ async def fetch_funding(node: NodeClient, order: LimitOrder, settlement_address:
     if balance is None or allowance is None or is_nonce_used is None:
         raise OrderNotFillableError(OrderStatus.OPEN, StatusReason.FILL_FAILED)
     return Funding(*BALANCE_OF.decode(balance), *ALLOWANCE.decode(allowance), *IS_NONCE_USED.decode(is_nonce_used))
+
+
+async def will_run_maker_code(node: NodeClient, order: LimitOrder) -> bool:
+    """Paying ether runs the code of a maker delegated under EIP-7702, which can pass a simulation and then revert."""
+    return order.dst_token == ETHER_ADDRESS and await node.request("eth_getCode", order.maker, "latest") != "0x"
 
 
 def is_allowance_resetting(order: LimitOrder, allowance: int) -> bool:

@@ -62,7 +62,9 @@ class LimitOrder(SQLModel, table=True):
     touched_at: datetime | None = None
 
     # The signed fill, until its outcome is final. While it is set, only that outcome can close the order.
-    transaction_id: int | None = Field(default=None, foreign_key="outgoing_transactions.id", index=True)
+    transaction_id: int | None = Field(
+        default=None, sa_type=BigInteger, foreign_key="outgoing_transactions.id", index=True
+    )
     attempted_at: datetime | None = None
     failed_fill_count: int = 0
     is_cancel_requested: bool = False

@@ -16,7 +16,7 @@ from koban.errors import ApiError
 from koban.orders.models import LimitOrder, OrderStatus, StatusReason
 from koban.orders.schemas import OrderCreate
 from koban.orders.settlement import get_fill_reference, is_signed_by_maker
-from koban.orders.status import HAS_NO_SIGNED_FILL, IS_OPEN, lock_idle_orders, publish_order_events, set_status
+from koban.orders.status import HAS_NO_SIGNED_FILL, IS_OPEN, publish_order_events, set_status
 from koban.pools.graph import PoolGraph
 from koban.quotes.service import get_pool_token
 from koban.settings import Settings
@@ -111,7 +111,9 @@ async def cancel_order(session: AsyncSession, user_id: UUID, order_id: UUID) -> 
 
 async def cancel_all_orders(session: AsyncSession) -> int:
     """Cancel every user's open orders, as `cancel_order` does, and return how many closed at once."""
+    # This waits for the orders that a worker has locked. Skipping them would leave them open.
+    orders = await session.exec(select(LimitOrder).where(IS_OPEN | ~HAS_NO_SIGNED_FILL).with_for_update())
+    idle_orders = [order for order in orders if order.transaction_id is None]
     await session.exec(update(LimitOrder).where(~HAS_NO_SIGNED_FILL).values(is_cancel_requested=True))
-    orders = await lock_idle_orders(session)
-    await set_status(session, orders, OrderStatus.CANCELLED, StatusReason.CANCELLED_BY_OPERATOR)
-    return len(orders)
+    await set_status(session, idle_orders, OrderStatus.CANCELLED, StatusReason.CANCELLED_BY_OPERATOR)
+    return len(idle_orders)

@@ -73,14 +73,16 @@ def get_fill_reference(order: LimitOrder) -> str:
     return FILL_REFERENCE_PREFIX + keccak(order.signature).hex()
 
 
-def build_fill_request(order: LimitOrder, quote: Quote, settlement_address: str) -> TransactionRequest:
+def build_fill_request(
+    order: LimitOrder, quote: Quote, settlement_address: str, *, is_public: bool
+) -> TransactionRequest:
     routes = [
         (route.src_amount, [(hop.dst_token, V2_POOL if hop.protocol == "v2" else hop.fee) for hop in route.hops])
         for route in quote.routes
     ]
     min_output = quote.dst_amount * (BPS_DENOMINATOR - FILL_SLIPPAGE_BPS) // BPS_DENOMINATOR
     data = FILL.encode(get_signed_fields(order), order.signature, routes, min_output)
-    return TransactionRequest(to=settlement_address, data=data, success_topic=ORDER_FILLED_TOPIC)
+    return TransactionRequest(to=settlement_address, data=data, success_topic=ORDER_FILLED_TOPIC, is_public=is_public)
 
 
 def decode_fill_amounts(log_data: bytes) -> tuple[int, int]:

@@ -145,12 +145,13 @@ def _format_token_amount(amount: int, token: Token) -> str:
 
 
 def _format_row(code: Code) -> tuple[str, ...]:
-    token = TOKENS_BY_ADDRESS[code.token_address]
+    """A token that has left the catalog appears as its address, with the amount in base units."""
+    token = TOKENS_BY_ADDRESS.get(code.token_address)
     return (
         format_code(code.code),
         code.kind,
-        _format_token_amount(code.amount, token),
-        token.symbol,
+        _format_token_amount(code.amount, token) if token else str(code.amount),
+        token.symbol if token else code.token_address,
         str(code.uses),
         str(code.max_uses),
         code.expires_at.date().isoformat(),

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Enum
+from sqlalchemy import BigInteger, Enum
 from sqlmodel import CheckConstraint, Field, Relationship, SQLModel
 
 from koban.database import Uint256, get_utc_now
@@ -40,6 +40,8 @@ class Code(SQLModel, table=True):
     amount: int = Field(sa_type=Uint256)
     max_uses: int
     uses: int = 0
+    # Transfers that were signed and then failed, at the cost of the treasury's gas.
+    failed_transfer_count: int = 0
     is_revoked: bool = False
     expires_at: datetime
     created_at: datetime = Field(default_factory=get_utc_now)
@@ -108,9 +110,13 @@ class Payout(SQLModel, table=True):
     claim_hash: str
     address: str
     is_stipend_due: bool
-    transfer_id: int | None = Field(default=None, foreign_key="outgoing_transactions.id")
-    stipend_id: int | None = Field(default=None, foreign_key="outgoing_transactions.id")
+    transfer_id: int | None = Field(default=None, sa_type=BigInteger, foreign_key="outgoing_transactions.id")
+    stipend_id: int | None = Field(default=None, sa_type=BigInteger, foreign_key="outgoing_transactions.id")
     created_at: datetime = Field(default_factory=get_utc_now)
 
     transfer: OutgoingTransaction | None = _relate_transaction("Payout.transfer_id")
     stipend: OutgoingTransaction | None = _relate_transaction("Payout.stipend_id")
+
+    @property
+    def is_final(self) -> bool:
+        return all(transaction.is_final for transaction in (self.transfer, self.stipend) if transaction is not None)

@@ -19,7 +19,7 @@ from koban.database import SessionFactory
 from koban.node.client import NodeClient
 from koban.node.errors import RpcError
 from koban.node.fees import fetch_fees
-from koban.node.simulation import RevertError
+from koban.node.simulation import RevertError, simulate_call
 from koban.redemptions.models import Code, Payout, Redemption, RedemptionStatus
 from koban.redemptions.progress import record_failure, record_progress
 from koban.transactions.models import OutgoingTransaction, TransactionStatus
@@ -27,6 +27,7 @@ from koban.transactions.sender import TransactionRequest, TransactionSender
 
 # The recipient may be a contract that burns gas at the treasury's expense.
 MAX_TRANSFER_GAS = 500_000
+ENCODED_FALSE = bytes(32)
 
 APPROVAL_GAS = 100_000
 SWAP_GAS = 400_000
@@ -59,7 +60,8 @@ class PayoutProcessor:
     async def _advance_payout(self, session: AsyncSession, payout: Payout) -> None:
         if payout.transfer is None:
             payout.transfer = await self._sign_transfer(session, payout)
-        if payout.transfer is None or payout.transfer.has_failed:
+        # Deleting a stipend that is not final could leave a gap in the treasury's nonces.
+        if payout.transfer is None or (payout.transfer.has_failed and payout.is_final):
             await record_failure(session, payout)
             await session.delete(payout)
             return
@@ -70,13 +72,13 @@ class PayoutProcessor:
             payout.is_stipend_due = False
 
         await record_progress(session, payout.redemption_id, payout.transfer, payout.stipend)
-        if payout.transfer.is_final and (payout.stipend is None or payout.stipend.is_final):
+        if payout.is_final:
             await session.delete(payout)
 
     async def _sign_transfer(self, session: AsyncSession, payout: Payout) -> OutgoingTransaction | None:
         code = await session.get_one(Code, payout.code)
         if code.token_address == ETHER_ADDRESS:
-            request = TransactionRequest(to=payout.address, value=code.amount)
+            request = TransactionRequest(to=payout.address, value=code.amount, is_public=True)
         else:
             data = TRANSFER.encode(payout.address, code.amount)
             request = TransactionRequest(to=code.token_address, data=data, success_topic=TRANSFER_TOPIC)
@@ -89,7 +91,7 @@ class PayoutProcessor:
         shortfall_wei = required_wei - await self._node.get_balance(payout.address)
         if shortfall_wei <= 0:
             return None
-        request = TransactionRequest(to=payout.address, value=shortfall_wei)
+        request = TransactionRequest(to=payout.address, value=shortfall_wei, is_public=True)
         return await self._sign_request(session, request, f"redemption:{payout.redemption_id}:stipend")
 
     async def _sign_request(
@@ -97,7 +99,7 @@ class PayoutProcessor:
     ) -> OutgoingTransaction | None:
         """Return None, having signed nothing, if the transaction would revert or exceed `MAX_TRANSFER_GAS`."""
         try:
-            gas_limit = await self._treasury.estimate_gas(request)
+            gas_limit = await self._simulate_transfer(request)
         except RevertError:
             logger.error("treasury_transfer_reverts", reference=reference)
             return None
@@ -105,6 +107,13 @@ class PayoutProcessor:
             logger.warning("treasury_transfer_exceeds_gas_limit", reference=reference, gas_limit=gas_limit)
             return None
         return await self._treasury.sign(session, request, gas_limit=gas_limit, reference=reference)
+
+    async def _simulate_transfer(self, request: TransactionRequest) -> int:
+        """Return the gas limit. Some tokens return false instead of reverting, which a gas estimate does not show."""
+        return_data = await simulate_call(self._node, self._treasury.address, request.to, request.data, request.value)
+        if request.success_topic is not None and return_data == ENCODED_FALSE:
+            raise RevertError("transfer returned false")
+        return await self._treasury.estimate_gas(request)
 
 
 async def _list_due_redemption_ids(session: AsyncSession) -> Sequence[UUID]:

@@ -32,7 +32,7 @@ class OutgoingTransaction(SQLModel, table=True):
         ),
     )
 
-    id: int | None = Field(default=None, primary_key=True)
+    id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
     # Names the fill or payout, which can have only one transaction that has not failed.
     reference: str = Field(index=True)
     sender: str
@@ -41,6 +41,10 @@ class OutgoingTransaction(SQLModel, table=True):
     data: bytes
     value: int = Field(sa_type=Uint256)
     success_topic: str | None
+    # Whether it goes to the public pool even if there is a private relay.
+    is_public: bool = False
+    # Counts only the broadcasts that could have been mined: with the sender's next nonce and a sufficient fee cap.
+    broadcast_count: int = 0
     created_at: datetime = Field(default_factory=get_utc_now)
 
     # The most recently signed transaction.

@@ -15,7 +15,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from koban.database import SessionFactory
 from koban.node.broadcast import BroadcastRejectedError, broadcast_transaction, compute_transaction_hash
 from koban.node.client import NodeClient
-from koban.node.errors import NodeError
+from koban.node.errors import NodeError, RpcError
 from koban.node.fees import FeeCaps, Fees, fetch_fees
 from koban.node.simulation import RevertError, add_gas_margin, estimate_gas
 from koban.settings import WorkerSettings
@@ -23,6 +23,8 @@ from koban.transactions.fees import calculate_replacement_fee_caps, is_within_fe
 from koban.transactions.models import OutgoingTransaction, TransactionStatus
 
 REPLACEMENT_DELAY_BLOCKS = 3
+# Five minutes on mainnet. By then the cause is not the fee but, for example, a relay's filter or the key's balance.
+MAX_BROADCAST_COUNT = 25
 
 logger = structlog.get_logger()
 
@@ -34,6 +36,8 @@ class TransactionRequest:
     value: int = 0
     # If set, a receipt without this event from `to` counts as reverted. Some tokens return false with status 1.
     success_topic: str | None = None
+    # Bypasses a private relay. Set it if a user's code can make the transaction revert, which would stall the relay.
+    is_public: bool = False
 
 
 class TransactionSender:
@@ -64,6 +68,7 @@ class TransactionSender:
             data=request.data,
             value=request.value,
             success_topic=request.success_topic,
+            is_public=request.is_public,
             gas_limit=gas_limit,
         )
         fee_caps = limit_fee_caps(fees.fast, self._max_fee_per_gas)
@@ -75,10 +80,8 @@ class TransactionSender:
 
     async def broadcast(self, transaction: OutgoingTransaction) -> None:
         """Broadcast a committed transaction. After a failure it stays pending, and `broadcast_pending` retries it."""
-        # A private relay may treat a self-transfer as a request to forget the nonce, and never mine it.
-        is_cancellation = bool(transaction.cancellation_hashes)
         try:
-            await broadcast_transaction(self._node, transaction.raw_transaction, is_public=is_cancellation)
+            await broadcast_transaction(self._node, transaction.raw_transaction, is_public=transaction.is_public)
         except BroadcastRejectedError as error:
             logger.warning("broadcast_rejected", transaction_id=transaction.id, reason=error.reason)
         except NodeError as error:
@@ -91,6 +94,8 @@ class TransactionSender:
             if not transactions:
                 return
             fees = await fetch_fees(self._node)
+            if transactions[0].max_fee_per_gas > fees.base_fee_per_gas:
+                transactions[0].broadcast_count += 1
             for transaction in transactions:
                 if fees.block_number - transaction.signed_block_number >= REPLACEMENT_DELAY_BLOCKS:
                     await self._replace_transaction(transaction, fees)
@@ -117,22 +122,22 @@ class TransactionSender:
         return result.all()
 
     async def _replace_transaction(self, transaction: OutgoingTransaction, fees: Fees) -> None:
-        """Raise the fee, or cancel a transaction that would now revert.
-
-        A private relay never mines a reverting transaction, so its nonce would block all later ones.
-        """
+        """Raise the fee, or cancel a transaction that will not be mined, since its nonce blocks all later ones."""
         market_fee_caps = limit_fee_caps(fees.fast, self._max_fee_per_gas)
         fee_caps = calculate_replacement_fee_caps(FeeCaps.model_validate(transaction), market_fee_caps)
         request = TransactionRequest(transaction.to, transaction.data, transaction.value)
         cancellation = TransactionRequest(to=self.address)
 
         is_cancelled = bool(transaction.cancellation_hashes)
-        must_cancel = not is_cancelled and await self._would_revert(request)
+        has_timed_out = transaction.broadcast_count > MAX_BROADCAST_COUNT
+        must_cancel = not is_cancelled and (has_timed_out or await self._would_revert(request))
         if not must_cancel and not is_within_fee_limit(fee_caps, market_fee_caps, self._max_fee_per_gas):
             return
 
         if is_cancelled or must_cancel:
             transaction.gas_limit = await self.estimate_gas(cancellation)
+            # A private relay may treat a self-transfer as a request to forget the nonce, and never mine it.
+            transaction.is_public = True
             cancellation_hash = self._sign_request(transaction, cancellation, fee_caps, fees.block_number)
             transaction.cancellation_hashes = [*transaction.cancellation_hashes, cancellation_hash]
             logger.info("transaction_cancellation_signed", transaction_id=transaction.id)
@@ -142,10 +147,13 @@ class TransactionSender:
             logger.info("transaction_fee_raised", transaction_id=transaction.id)
 
     async def _would_revert(self, request: TransactionRequest) -> bool:
+        """A private relay never mines a transaction that reverts."""
         try:
             await self.estimate_gas(request)
         except RevertError:
             return True
+        except RpcError as error:
+            logger.warning("transaction_simulation_failed", rpc_error_code=error.code)
         return False
 
     def _sign_request(

@@ -36,27 +36,41 @@ async def track_sender(node: NodeClient, sender: str, transactions: Sequence[Out
     # Nonces are read before receipts. In the other order, a transaction mined in between would appear replaced.
     finalized_nonce = await node.get_finalized_nonce(sender) or 0
     latest_nonce = await node.get_nonce(sender, "latest")
-    mined_transactions = [transaction for transaction in transactions if transaction.nonce < latest_nonce]
-    is_reorganized = await is_last_receipt_orphaned(node, mined_transactions)
-
     for transaction in transactions:
         if transaction.nonce >= latest_nonce:
             record_status(transaction, TransactionStatus.PENDING, receipt=None)
-            continue
-        transaction.is_final = transaction.nonce < finalized_nonce
-        if transaction.block_hash is None or transaction.is_final or is_reorganized:
-            receipt = await find_receipt(node, transaction)
-            record_status(transaction, classify_receipt(transaction, receipt), receipt)
 
-
-async def is_last_receipt_orphaned(node: NodeClient, transactions: Sequence[OutgoingTransaction]) -> bool:
-    """The earlier nonces of one sender are in ancestors of the last receipt's block, so one lookup covers them all."""
+    # The earlier nonces of one sender are in ancestors of the last one's block, so one lookup covers them all.
     recorded_transactions = [transaction for transaction in transactions if transaction.block_hash is not None]
-    if not recorded_transactions:
+    is_chain_unchanged = not recorded_transactions or await is_block_canonical(node, recorded_transactions[-1])
+    for transaction in transactions:
+        if transaction.nonce < finalized_nonce:
+            await finalize_transaction(node, transaction)
+        elif transaction.nonce < latest_nonce and (transaction.block_hash is None or not is_chain_unchanged):
+            await update_from_receipt(node, transaction)
+
+
+async def finalize_transaction(node: NodeClient, transaction: OutgoingTransaction) -> None:
+    """Settle a transaction whose nonce is used in a finalized block. A wrong failure here would be paid again.
+
+    A node that lags or has pruned its index answers null for a mined hash. So a recorded receipt stands while its block
+    is canonical, and the lack of any receipt counts only when a second pass confirms it.
+    """
+    was_replaced = transaction.status == TransactionStatus.REPLACED
+    if not await is_block_canonical(node, transaction):
+        await update_from_receipt(node, transaction)
+    transaction.is_final = transaction.block_hash is not None or was_replaced
+
+
+async def is_block_canonical(node: NodeClient, transaction: OutgoingTransaction) -> bool:
+    if transaction.block_number is None:
         return False
-    last_transaction = recorded_transactions[-1]
-    receipt = await fetch_receipt(node, last_transaction.tx_hash)
-    return receipt is None or receipt.block_hash != last_transaction.block_hash
+    return (await node.get_block(transaction.block_number)).hash == transaction.block_hash
+
+
+async def update_from_receipt(node: NodeClient, transaction: OutgoingTransaction) -> None:
+    receipt = await find_receipt(node, transaction)
+    record_status(transaction, classify_receipt(transaction, receipt), receipt)
 
 
 async def find_receipt(node: NodeClient, transaction: OutgoingTransaction) -> Receipt | None:

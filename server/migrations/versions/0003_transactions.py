@@ -10,7 +10,7 @@ down_revision = "0002"
 def upgrade() -> None:
     op.create_table(
         "outgoing_transactions",
-        sa.Column("id", sa.Integer, primary_key=True),
+        sa.Column("id", sa.BigInteger, primary_key=True),
         sa.Column("reference", sa.String, nullable=False, index=True),
         sa.Column("sender", sa.String, nullable=False),
         sa.Column("nonce", sa.BigInteger, nullable=False),
@@ -18,6 +18,8 @@ def upgrade() -> None:
         sa.Column("data", sa.LargeBinary, nullable=False),
         sa.Column("value", sa.Numeric(78, 0), nullable=False),
         sa.Column("success_topic", sa.String),
+        sa.Column("is_public", sa.Boolean, nullable=False),
+        sa.Column("broadcast_count", sa.Integer, nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("raw_transaction", sa.LargeBinary, nullable=False),
         sa.Column("gas_limit", sa.BigInteger, nullable=False),

@@ -16,6 +16,7 @@ def upgrade() -> None:
         sa.Column("amount", sa.Numeric(78, 0), nullable=False),
         sa.Column("max_uses", sa.Integer, nullable=False),
         sa.Column("uses", sa.Integer, nullable=False),
+        sa.Column("failed_transfer_count", sa.Integer, nullable=False),
         sa.Column("is_revoked", sa.Boolean, nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -44,8 +45,8 @@ def upgrade() -> None:
         sa.Column("claim_hash", sa.String, nullable=False),
         sa.Column("address", sa.String, nullable=False),
         sa.Column("is_stipend_due", sa.Boolean, nullable=False),
-        sa.Column("transfer_id", sa.Integer, sa.ForeignKey("outgoing_transactions.id")),
-        sa.Column("stipend_id", sa.Integer, sa.ForeignKey("outgoing_transactions.id")),
+        sa.Column("transfer_id", sa.BigInteger, sa.ForeignKey("outgoing_transactions.id")),
+        sa.Column("stipend_id", sa.BigInteger, sa.ForeignKey("outgoing_transactions.id")),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
     )
 

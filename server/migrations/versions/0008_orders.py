@@ -25,7 +25,7 @@ def upgrade() -> None:
         sa.Column("status_reason", sa.String(22)),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("touched_at", sa.DateTime(timezone=True)),
-        sa.Column("transaction_id", sa.Integer, sa.ForeignKey("outgoing_transactions.id"), index=True),
+        sa.Column("transaction_id", sa.BigInteger, sa.ForeignKey("outgoing_transactions.id"), index=True),
         sa.Column("attempted_at", sa.DateTime(timezone=True)),
         sa.Column("failed_fill_count", sa.Integer, nullable=False),
         sa.Column("is_cancel_requested", sa.Boolean, nullable=False),

@@ -4,14 +4,19 @@ import asyncio
 from unittest.mock import AsyncMock
 
 import pytest
+from sqlmodel import text
 
 from koban.node.types import Call
 from koban.orders.outcomes import MAX_FAILED_FILL_COUNT
+from koban.orders.service import cancel_all_orders
 from koban.orders.settlement import IS_NONCE_USED
+from koban.orders.status import lock_idle_orders
 from tests.support.orders import serialize_order
 from tests.support.tokens import SET_BLOCKED
+from tests.support.waiting import wait_until
 
 HIGH_FEE_CAPS = {"maxFeePerGas": 10**12, "maxPriorityFeePerGas": 10**12}
+IS_BLOCKING_QUERY = text("SELECT bool_or(pg_backend_pid() = ANY(pg_blocking_pids(pid))) FROM pg_locks")
 
 
 class WorkerKilledError(Exception):
@@ -75,6 +80,25 @@ async def test_cancel_during_signature_gets_409(user_client, worker, store_order
 
     assert (response.status_code, response.json()["code"]) == (409, "fill_pending")
     assert await get_outcome(order) == ("filled", True)
+
+
+async def test_operator_cancel_waits_for_locked_order(session_factory, store_order, get_status):
+    order = await store_order(is_funded=False)
+
+    async def cancel_orders():
+        async with session_factory.begin() as session:
+            await cancel_all_orders(session)
+
+    async def is_cancel_blocked_or_done():
+        return cancel_task.done() or await worker_session.scalar(IS_BLOCKING_QUERY)
+
+    async with session_factory.begin() as worker_session:
+        await lock_idle_orders(worker_session)
+        cancel_task = asyncio.create_task(cancel_orders())
+        await wait_until(is_cancel_blocked_or_done)
+    await cancel_task
+
+    assert await get_status(order) == ("cancelled", "cancelled_by_operator")
 
 
 async def test_cancel_of_filled_order_gets_409(user_client, worker, store_order):

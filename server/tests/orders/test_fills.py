@@ -142,6 +142,17 @@ async def test_expired_order_is_closed_and_notified(session_factory, store_order
     assert await list_notification_titles() == ["Order expired"]
 
 
+async def test_order_that_would_expire_before_it_is_mined_costs_no_gas(
+    worker, store_order, list_transactions, time_machine
+):
+    time_machine.move_to(get_utc_now(), tick=False)
+    await store_order(expires_at=get_utc_now() + timedelta(seconds=12))
+
+    await worker.process_block()
+
+    assert await list_transactions() == []
+
+
 async def test_order_with_signed_fill_does_not_expire(session_factory, worker, store_order, get_status, time_machine):
     order = await store_order()
     await worker.process_block()

@@ -4,14 +4,11 @@ from koban.catalog.abi import ContractFunction
 from koban.database import get_utc_now
 from koban.orders import executor
 from koban.orders.models import StatusReason
-from tests.support.chain import create_address
 from tests.support.orders import set_allowance
 from tests.support.tokens import SET_BLOCKED
 
 INVALIDATE_NONCE = ContractFunction("invalidateNonce", ["uint256"])
 USDT_ORDER = {"sell": "USDT", "amount": 100, "price": 0.9}
-# PUSH3 0x100000, MLOAD, STOP: expands memory to 1 MB, for 2.2 million gas.
-GAS_CONSUMING_CODE = "0x621000005100"
 UNREACHABLE_RESERVE_WEI = 10**30
 
 
@@ -106,17 +103,6 @@ async def test_failing_order_does_not_block_later_one(chain, maker, worker, stor
     await worker.fill_orders()
 
     assert [await get_status(order) for order in orders] == [("open", "fill_failed"), ("open", "fill_pending")]
-
-
-async def test_maker_code_cannot_consume_executor_gas(chain, maker, worker, store_order, list_transactions):
-    await store_order(sell="USDC", amount=100, buy="ETH", target_rate=1)
-    delegate = create_address()
-    await chain.request("anvil_setCode", delegate, GAS_CONSUMING_CODE)
-    await chain.request("anvil_setCode", maker.address, f"0xef0100{delegate[2:]}")
-
-    await worker.process_block()
-
-    assert await list_transactions() == []
 
 
 async def test_small_order_fills_above_executor_reserve(worker, store_order, get_status):

@@ -79,6 +79,13 @@ async def test_list_shows_a_row_per_code(run_command, create_code):
     assert row.split()[:6] == ["M4TD-9XHB-7Q2K", "promo", "25", "DAI", "1", "3"]
 
 
+async def test_export_includes_a_token_that_has_left_the_catalog(create_code, export_codes):
+    token_address = "0x" + "11" * 20
+    await create_code(token_address=token_address)
+
+    assert [row["token"] for row in await export_codes()] == [token_address]
+
+
 async def test_revoke_changes_only_the_given_code(run_command, export_codes):
     revoked_code, active_code = (await run_command(*CREATE_GIFT, "--count", "2")).stdout.split()
 

@@ -2,18 +2,20 @@ import asyncio
 
 import pytest
 
-from koban.catalog.erc20 import BALANCE_OF
 from koban.catalog.tokens import TOKENS_BY_SYMBOL
 from koban.node.receipts import fetch_receipt
-from koban.node.types import Call
 from koban.redemptions.models import CodeKind
 from koban.redemptions.payouts import PayoutProcessor
+from koban.redemptions.progress import MAX_FAILED_TRANSFERS_PER_USE
 from koban.transactions.sender import TransactionSender
 from koban.transactions.tracking import track_transactions
+from tests.support.orders import fetch_balance
+from tests.support.tokens import SET_BLOCKED
 
 AMOUNT = 25 * 10**18
 FINALITY_BLOCK_COUNT = 65
 DAI_ADDRESS = TOKENS_BY_SYMBOL["DAI"].address
+USDC_ADDRESS = TOKENS_BY_SYMBOL["USDC"].address
 
 
 class Worker:
@@ -54,16 +56,23 @@ def worker(create_worker):
 
 @pytest.fixture
 def fetch_dai_balance(node, wallet_address):
-    async def fetch_dai_balance():
-        return BALANCE_OF.decode(await node.call(Call(DAI_ADDRESS, BALANCE_OF.encode(wallet_address))))[0]
-
-    return fetch_dai_balance
+    return lambda: fetch_balance(node, DAI_ADDRESS, wallet_address)
 
 
 @pytest.fixture
 async def pending_redemption(create_code, redeem_code):
     await create_code()
     await redeem_code()
+
+
+@pytest.fixture
+def sign_reverting_transfer(chain, worker, wallet_address):
+    async def sign_reverting_transfer():
+        """Sign the pending USDC payout, then block its recipient before the broadcast."""
+        await worker.processor.advance_payouts()
+        await chain.send(await chain.create_account(), USDC_ADDRESS, SET_BLOCKED.encode(wallet_address, True))
+
+    return sign_reverting_transfer
 
 
 async def fetch_redemption(client):
@@ -186,9 +195,39 @@ async def test_failed_payout_notifies_the_user(worker, create_code, redeem_code,
     assert notification["body"] == "Your code ending 7Q2K wasn't used up. Try it again later."
 
 
-async def test_token_that_returns_false_stays_pending_until_final(worker, create_code, redeem_code, user_client):
+async def test_token_that_would_return_false_costs_no_gas(worker, create_code, redeem_code, user_client):
     await create_code("ZRX", amount=10**60)
     await redeem_code()
+
+    await worker.process_block()
+
+    redemption = await fetch_redemption(user_client)
+    assert (redemption["status"], redemption["txHash"]) == ("failed", None)
+
+
+@pytest.mark.parametrize(
+    ("previous_failure_count", "expected_error"),
+    [(MAX_FAILED_TRANSFERS_PER_USE - 2, None), (MAX_FAILED_TRANSFERS_PER_USE - 1, "code_revoked")],
+)
+async def test_only_repeated_reverts_revoke_the_code(
+    worker, create_code, redeem_code, sign_reverting_transfer, previous_failure_count, expected_error
+):
+    await create_code("USDC", amount=1, failed_transfer_count=previous_failure_count)
+    await redeem_code()
+    await sign_reverting_transfer()
+    await worker.run_until_final()
+
+    response = await redeem_code()
+
+    assert response.json().get("code") == expected_error
+
+
+async def test_reverted_transfer_stays_pending_until_final(
+    worker, create_code, redeem_code, sign_reverting_transfer, user_client
+):
+    await create_code("USDC", amount=1)
+    await redeem_code()
+    await sign_reverting_transfer()
 
     await worker.run_blocks()
     status_before_finality = (await fetch_redemption(user_client))["status"]
@@ -232,9 +271,12 @@ async def test_promo_code_pays_no_ether(worker, pending_redemption, node, wallet
     assert await node.get_balance(wallet_address) == 0
 
 
-async def test_failed_gift_card_pays_no_ether(worker, create_code, redeem_code, node, wallet_address):
-    await create_code("ZRX", kind=CodeKind.GIFT, amount=10**60)
+async def test_failed_gift_card_pays_no_ether(
+    worker, create_code, redeem_code, sign_reverting_transfer, node, wallet_address
+):
+    await create_code("USDC", kind=CodeKind.GIFT, amount=1)
     await redeem_code()
+    await sign_reverting_transfer()
 
     await worker.run_until_final()
 

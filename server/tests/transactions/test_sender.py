@@ -120,3 +120,52 @@ async def test_reverting_transaction_in_relay_frees_its_nonce(
 
     assert (await track_transaction(transaction)).status == "replaced"
     assert await chain.node.get_nonce(relay_sender.address) == transaction.nonce + 1
+
+
+async def test_transaction_that_relay_never_mines_frees_its_nonce(
+    chain, relay_sender, store_transaction, track_transaction, monkeypatch
+):
+    monkeypatch.setattr("koban.transactions.sender.MAX_BROADCAST_COUNT", REPLACEMENT_DELAY_BLOCKS)
+    transaction = await store_transaction()
+
+    for _ in range(REPLACEMENT_DELAY_BLOCKS + 1):
+        await relay_sender.broadcast_pending()
+        await chain.mine()
+
+    assert (await track_transaction(transaction)).status == "replaced"
+
+
+async def test_failed_simulation_does_not_stop_the_broadcast(
+    chain, node_proxy, proxied_node, create_sender, store_transaction, track_transaction
+):
+    transaction = await store_transaction()
+    await chain.mine(REPLACEMENT_DELAY_BLOCKS)
+    node_proxy.fail_method("eth_estimateGas", "execution aborted")
+
+    await create_sender(proxied_node).broadcast_pending()
+    await chain.mine()
+
+    assert (await track_transaction(transaction)).status == "confirmed"
+
+
+async def test_transaction_behind_a_stuck_one_is_not_cancelled(
+    chain, relay_sender, store_transaction, track_transaction, monkeypatch
+):
+    monkeypatch.setattr("koban.transactions.sender.MAX_BROADCAST_COUNT", REPLACEMENT_DELAY_BLOCKS)
+    await store_transaction()
+    queued_transaction = await store_transaction()
+
+    for _ in range(REPLACEMENT_DELAY_BLOCKS + 1):
+        await relay_sender.broadcast_pending()
+        await chain.mine()
+
+    assert (await track_transaction(queued_transaction)).cancellation_hashes == []
+
+
+async def test_public_transaction_bypasses_relay(chain, relay_sender, store_transaction, track_transaction):
+    transaction = await store_transaction(TransactionRequest(to=create_address(), is_public=True))
+
+    await relay_sender.broadcast_pending()
+    await chain.mine()
+
+    assert (await track_transaction(transaction)).status == "confirmed"

@@ -85,3 +85,37 @@ async def test_indexing_node_fails_the_pass(node_proxy, proxied_node, mine_trans
 
     with pytest.raises(NodeError):
         await track_transaction(transaction, proxied_node)
+
+
+async def test_confirmed_transaction_is_finalized_after_node_loses_its_receipt(
+    chain, node_proxy, proxied_node, mine_transaction, track_transaction
+):
+    transaction = await track_transaction(await mine_transaction())
+    await chain.mine(FINALITY_BLOCK_COUNT)
+    node_proxy.stub_method("eth_getTransactionReceipt", None)
+
+    transaction = await track_transaction(transaction, proxied_node)
+
+    assert (transaction.status, transaction.is_final) == ("confirmed", True)
+
+
+async def test_one_missing_receipt_does_not_fail_a_finalized_transaction(
+    chain, node_proxy, proxied_node, mine_transaction, track_transaction
+):
+    transaction = await mine_transaction()
+    await chain.mine(FINALITY_BLOCK_COUNT)
+    node_proxy.stub_method("eth_getTransactionReceipt", None)
+    await track_transaction(transaction, proxied_node)
+
+    assert (await track_transaction(transaction)).status == "confirmed"
+
+
+async def test_finalized_use_of_its_nonce_fails_a_transaction(chain, store_transaction, track_transaction):
+    transaction = await store_transaction()
+    await chain.send(chain.accounts["treasury"], create_address())
+    await chain.mine()
+    await track_transaction(transaction)
+
+    await chain.mine(FINALITY_BLOCK_COUNT)
+
+    assert (await track_transaction(transaction)).has_failed

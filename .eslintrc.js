@@ -51,7 +51,7 @@ module.exports = {
     ),
     {
       // APIs that browsers have and Hermes or React Native lacks or implements incorrectly.
-      files: ['src/**', 'index.js'],
+      files: ['src/**', './index.js'],
       excludedFiles: ['*.test.js'],
       rules: {
         'no-console': 'error',

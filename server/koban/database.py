@@ -4,16 +4,16 @@ from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, TypeVar, cast
 
 import psycopg
 import sqlalchemy.exc
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from psycopg.conninfo import make_conninfo
-from sqlalchemy import ARRAY, URL, ColumnElement, Dialect, Numeric, String, TypeDecorator, any_, literal, make_url
+from sqlalchemy import ARRAY, URL, ColumnElement, Dialect, Numeric, TypeDecorator, any_, literal, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import InstrumentedAttribute, Mapped
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
@@ -33,6 +33,7 @@ CONNECTION_PARAMETERS: dict[str, int | str] = {
 DATABASE_OUTAGE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
+Value = TypeVar("Value")
 
 
 class Uint256(TypeDecorator[int]):
@@ -49,9 +50,10 @@ def get_utc_now() -> datetime:
     return datetime.now(UTC)
 
 
-def is_any_of(column: Mapped[str], values: Iterable[str]) -> ColumnElement[bool]:
+def is_any_of(column: Mapped[Value], values: Iterable[Value]) -> ColumnElement[bool]:
     """Like `column.in_(values)`, but with one array parameter, since a statement takes at most 65,535 parameters."""
-    return column == any_(literal(list(values), ARRAY(String)))
+    column_type = cast(InstrumentedAttribute[Value], column).type
+    return column == any_(literal(list(values), ARRAY(column_type)))
 
 
 def build_engine_url(database_url: str) -> URL:

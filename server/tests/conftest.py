@@ -85,6 +85,8 @@ async def chain(shared_chain, shared_followers):
     """The seeded chain, with a new head block. Every change is reverted after the test."""
     # A follower that knows the seeded block sees the next one as a reorganization, and need not reload every pool.
     for follower in shared_followers:
+        if follower.precedes_history(await shared_chain.node.get_block()):
+            follower.clear_history()
         await follower.poll()
     snapshot_id = await shared_chain.request("evm_snapshot")
     await shared_chain.request("evm_setTime", int(time.time()))

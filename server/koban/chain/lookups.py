@@ -20,7 +20,7 @@ async def explain_failure(node: NodeClient, receipt: Receipt) -> ErrorResponse:
     transaction = await node.request("eth_getTransactionByHash", receipt.transaction_hash)
     if transaction is None:
         return unexplained_failure
-    call = {field: transaction[field] for field in ("from", "to", "value", "gas")} | {"data": transaction["input"]}
+    call = {field: transaction.get(field) for field in ("from", "to", "value", "gas")} | {"data": transaction["input"]}
     try:
         await request_execution(node, "eth_call", call, receipt.block_hash)
     except RevertError as error:

@@ -14,6 +14,8 @@ from koban.settings import SettingsDep
 
 
 class RelayRecords:
+    """Each method ends its transaction, so that no pooled connection waits for the node."""
+
     def __init__(self, session: AsyncSession, retention: timedelta) -> None:
         self._session = session
         self._retention = retention
@@ -23,26 +25,27 @@ class RelayRecords:
         statement = insert(RelayedTransaction).values(
             hash=transaction_hash, sender=sender, nonce=nonce, expires_at=expires_at
         )
-        await self._session.exec(
-            statement.on_conflict_do_update(index_elements=["hash"], set_={"expires_at": expires_at})
-        )
-        await self._session.commit()
+        upsert = statement.on_conflict_do_update(index_elements=["hash"], set_={"expires_at": expires_at})
+        async with self._session.begin():
+            await self._session.exec(upsert)
 
     async def delete_transaction(self, transaction_hash: str) -> None:
-        await self._session.exec(delete(RelayedTransaction).where(col(RelayedTransaction.hash) == transaction_hash))
-        await self._session.commit()
+        async with self._session.begin():
+            await self._session.exec(delete(RelayedTransaction).where(col(RelayedTransaction.hash) == transaction_hash))
 
     async def find_transaction(self, transaction_hash: str) -> RelayedTransaction | None:
         query = select(RelayedTransaction).where(
             RelayedTransaction.hash == transaction_hash, RelayedTransaction.expires_at > get_utc_now()
         )
-        return (await self._session.exec(query)).first()
+        async with self._session.begin():
+            return (await self._session.exec(query)).first()
 
     async def list_nonces(self, sender: str) -> set[int]:
         query = select(RelayedTransaction.nonce).where(
             RelayedTransaction.sender == sender, RelayedTransaction.expires_at > get_utc_now()
         )
-        return set(await self._session.exec(query))
+        async with self._session.begin():
+            return set(await self._session.exec(query))
 
 
 async def get_relay_records(session: SessionDep, settings: SettingsDep) -> RelayRecords | None:

@@ -39,11 +39,17 @@ class BlockReplayer:
         for chunk in split_into_chunks(block_numbers, BLOCKS_PER_REQUEST):
             blocks = await self._node.get_blocks(chunk)
             logs = await self._node.get_logs(chunk[0], chunk[-1], list(self._pools), [POOL_TOPICS])
+            await self._check_receipts_exist(blocks)
             await self._feed_history.load_since(blocks[0].timestamp)
             # In a thread, so that a long catch-up does not delay the worker's fills and payouts.
             samples += await asyncio.to_thread(self._sample_blocks, blocks, logs)
             self._block = blocks[-1]
         return samples
+
+    async def _check_receipts_exist(self, blocks: list[Block]) -> None:
+        """Some nodes answer eth_getLogs for pruned blocks with no logs, which would look like an idle market."""
+        if oldest_block := next((block for block in blocks if block.transaction_hashes), None):
+            await self._node.get_block_receipts(oldest_block)
 
     def _sample_blocks(self, blocks: list[Block], logs: list[Log]) -> list[BlockSample]:
         events_by_block: defaultdict[int, list[tuple[Pool, PoolEvent]]] = defaultdict(list)

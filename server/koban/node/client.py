@@ -20,7 +20,18 @@ from koban.node.transport import (
     TransportProvider,
     split_into_chunks,
 )
-from koban.node.types import Block, BlockId, Call, Log, encode_block_id, is_block_hash, parse_block, parse_log
+from koban.node.types import (
+    Block,
+    BlockId,
+    Call,
+    Log,
+    Receipt,
+    encode_block_id,
+    is_block_hash,
+    parse_block,
+    parse_log,
+    parse_receipt,
+)
 
 MAX_RETURN_BYTES = 100_000
 MAX_LOG_BLOCK_COUNT = 1_000
@@ -93,8 +104,18 @@ class NodeClient(RpcTransport):
     async def get_balance(self, address: str, block_id: BlockId = "latest") -> int:
         return int(await self.request("eth_getBalance", address, encode_block_id(block_id)), 16)
 
-    async def get_block_logs(self, block_hash: str) -> list[Log]:
-        return [parse_log(result) for result in await self.request("eth_getLogs", {"blockHash": block_hash})]
+    async def get_block_receipts(self, block: Block) -> list[Receipt]:
+        """Return one receipt for each of the block's transactions, in order."""
+        if not block.transaction_hashes:
+            return []
+        results = await self.request("eth_getBlockReceipts", block.hash)
+        if results is None or len(results) != len(block.transaction_hashes):
+            raise NodeUnavailableError(f"node lacks the receipts of block {block.number}")
+        return [parse_receipt(result) for result in results]
+
+    async def get_block_logs(self, block: Block) -> list[Log]:
+        """Read the receipts, because eth_getLogs has a result limit and can report missing receipts as no logs."""
+        return [log for receipt in await self.get_block_receipts(block) for log in receipt.logs]
 
     async def get_logs(
         self, from_block: int, to_block: int, addresses: Sequence[str] | None = None, topics: Topics | None = None

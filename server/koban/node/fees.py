@@ -8,6 +8,8 @@ from koban.schemas import Amount, ApiModel
 HISTORY_BLOCK_COUNT = 10
 # The percentiles of the slow, normal and fast tips.
 TIP_PERCENTILES = [10.0, 50.0, 85.0]
+# geth builds no block with a lower tip, although private transactions in recent blocks often paid none.
+MIN_TIP_WEI = 10**6
 
 
 class FeeCaps(ApiModel):
@@ -24,13 +26,13 @@ class Fees(ApiModel):
 
 
 def calculate_fee_caps(next_base_fee: int, tip: int) -> FeeCaps:
-    """Twice the base fee covers five full blocks, each of which raises it by 12.5%. geth refuses a zero tip."""
-    priority_fee = max(tip, 1)
-    return FeeCaps(max_fee_per_gas=2 * next_base_fee + priority_fee, max_priority_fee_per_gas=priority_fee)
+    """Twice the base fee covers five full blocks, each of which raises it by 12.5%."""
+    return FeeCaps(max_fee_per_gas=2 * next_base_fee + tip, max_priority_fee_per_gas=tip)
 
 
 def separate_tips(slow_tip: int, normal_tip: int, fast_tip: int) -> tuple[int, int, int]:
     """When recent transactions all paid the same tip, a faster speed must still outbid them."""
+    slow_tip = max(slow_tip, MIN_TIP_WEI)
     normal_tip = max(normal_tip, slow_tip * 5 // 4)
     return slow_tip, normal_tip, max(fast_tip, normal_tip * 3 // 2)
 

@@ -71,12 +71,20 @@ class BlockFollower:
         """Deliver every block up to the node's head. After a `NodeError`, the next poll resumes at the same block."""
         async with self._lock:
             head = await self._node.get_block("latest")
-            # A known head is either unchanged or comes from a lagging node behind a load balancer.
-            if self._is_delivered(head.hash):
+            # Such a head is either unchanged or comes from a lagging node behind a load balancer.
+            if self._is_delivered(head.hash) or self.precedes_history(head):
                 return
             for block in await self._fetch_branch(head):
-                logs = await self._node.get_block_logs(block.hash)
+                logs = await self._node.get_block_logs(block)
                 await self._deliver(BlockWithLogs(block, logs), is_head=block is head)
+
+    def precedes_history(self, block: Block) -> bool:
+        return bool(self._history) and block.number < self._history[0].block.number
+
+    def clear_history(self) -> None:
+        """Make the next block a reset for every step."""
+        self._history.clear()
+        self._completed_steps.clear()
 
     def _is_delivered(self, block_hash: str) -> bool:
         return any(entry.block.hash == block_hash for entry in self._history)
@@ -93,10 +101,8 @@ class BlockFollower:
         return list(branch)
 
     async def _deliver(self, entry: BlockWithLogs, is_head: bool) -> None:
-        is_linked = self._is_delivered(entry.block.parent_hash)
-        if not is_linked:
-            self._history.clear()
-            self._completed_steps.clear()
+        if not self._is_delivered(entry.block.parent_hash):
+            self.clear_history()
         orphaned_blocks: list[BlockWithLogs] = []
         while self._history and self._history[-1].block.hash != entry.block.parent_hash:
             orphaned_blocks.insert(0, self._history.pop())
@@ -112,6 +118,8 @@ class BlockFollower:
         for step in steps:
             try:
                 await step(replace(update, is_reset=step not in self._completed_steps))
+            except NodeError as error:
+                logger.exception("block_step_failed", block_number=update.block.number, reason=str(error))
             except Exception:
                 logger.exception("block_step_failed", block_number=update.block.number)
             else:

@@ -1,5 +1,6 @@
 """JSON-RPC over HTTP, with timeouts, retries and batches."""
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from typing import Any, TypeVar
@@ -13,6 +14,10 @@ from koban.node.errors import NodeUnavailableError, RpcError
 
 # Erigon's default, the smallest among the clients.
 MAX_BATCH_SIZE = 100
+# A request for a block that the node has not received yet, in the wording of each client.
+MISSING_BLOCK_PATTERN = re.compile(
+    r"header (for hash )?not found|unknown block|block (\w+ )?not found|0x\w+ could not be found", re.IGNORECASE
+)
 
 Item = TypeVar("Item")
 RpcRequest = tuple[str, Sequence[Any]]
@@ -41,6 +46,12 @@ def is_rate_limited(response: dict[str, Any]) -> bool:
     return error.get("code") == httpx.codes.TOO_MANY_REQUESTS or "rate limit" in error.get("message", "").lower()
 
 
+def is_missing_block(response: dict[str, Any]) -> bool:
+    """Behind a load balancer, the node that reported a block can be ahead of the one that serves the next request."""
+    error = response.get("error") or {}
+    return MISSING_BLOCK_PATTERN.match(error.get("message", "")) is not None
+
+
 def is_rpc_response(value: object) -> bool:
     return isinstance(value, dict) and ("result" in value or isinstance(value.get("error"), dict))
 
@@ -58,6 +69,8 @@ def parse_body(http_response: httpx.Response) -> Any:
         raise NodeUnavailableError("node answered without a JSON-RPC result or error")
     if any(map(is_rate_limited, responses)):
         raise NodeUnavailableError("node rate limited the request")
+    if any(map(is_missing_block, responses)):
+        raise NodeUnavailableError("node lacks the requested block")
     return body
 
 

@@ -83,6 +83,18 @@ def parse_log(result: dict[str, Any]) -> Log:
     )
 
 
+def parse_receipt(result: dict[str, Any]) -> Receipt:
+    return Receipt(
+        transaction_hash=result["transactionHash"],
+        block_number=int(result["blockNumber"], 16),
+        block_hash=result["blockHash"],
+        is_success=int(result["status"], 16) == 1,
+        gas_used=int(result["gasUsed"], 16),
+        effective_gas_price=int(result["effectiveGasPrice"], 16),
+        logs=[parse_log(log) for log in result["logs"]],
+    )
+
+
 def is_block_hash(block_id: BlockId) -> bool:
     return isinstance(block_id, str) and block_id.startswith("0x")
 

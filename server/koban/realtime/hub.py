@@ -10,7 +10,7 @@ from sqlmodel import col, select
 
 from koban.accounts.models import UserSession
 from koban.accounts.schemas import SessionRevokedEvent
-from koban.database import SessionFactory
+from koban.database import SessionFactory, is_any_of
 from koban.node.follower import BlockUpdate
 from koban.realtime.connection import Connection, encode_frame
 from koban.realtime.schemas import HeartbeatEvent, ResyncEvent, SubscribeMessage, TransactionEvent
@@ -81,7 +81,7 @@ class Hub:
         """Recover from lost events: apply the revocations among them, and tell every client to refetch."""
         session_ids = {connection.session_id for connection in self.connections if connection.session_id}
         async with self._session_factory() as session:
-            valid_ids = await session.exec(select(UserSession.id).where(col(UserSession.id).in_(session_ids)))
+            valid_ids = await session.exec(select(UserSession.id).where(is_any_of(col(UserSession.id), session_ids)))
         revoked_ids = session_ids.difference(valid_ids)
         for connection in [connection for connection in self.connections if connection.session_id in revoked_ids]:
             self.set_session(connection, None)

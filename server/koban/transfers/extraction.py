@@ -10,7 +10,7 @@ from koban.catalog.erc20 import WITHDRAWAL_TOPIC
 from koban.catalog.tokens import ETHER_ADDRESS
 from koban.node.client import NodeClient
 from koban.node.errors import NodeUnavailableError
-from koban.node.receipts import decode_address_topic, decode_token_transfers, fetch_receipt, sum_weth_events
+from koban.node.receipts import decode_address_topic, decode_token_transfers, sum_weth_events
 from koban.node.types import Block, Log, Receipt
 from koban.transfers.models import IncomingTransfer
 
@@ -62,14 +62,15 @@ async def fetch_tracked_receipts(
     node: NodeClient, contents: BlockContents, addresses: Container[str]
 ) -> dict[Transaction, Receipt]:
     """Return the receipt of each transaction from or to one of `addresses`."""
-    receipts = {}
-    for transaction in contents.transactions:
-        if transaction.sender in addresses or transaction.recipient in addresses:
-            receipt = await fetch_receipt(node, transaction.hash)
-            if receipt is None or receipt.block_hash != contents.block.hash:
-                raise NodeUnavailableError(f"block {contents.block.number} was reorganized while it was indexed")
-            receipts[transaction] = receipt
-    return receipts
+    tracked_transactions = [
+        transaction
+        for transaction in contents.transactions
+        if transaction.sender in addresses or transaction.recipient in addresses
+    ]
+    if not tracked_transactions:
+        return {}
+    receipts = {receipt.transaction_hash: receipt for receipt in await node.get_block_receipts(contents.block)}
+    return {transaction: receipts[transaction.hash] for transaction in tracked_transactions}
 
 
 def extract_token_transfers(contents: BlockContents, addresses: Container[str]) -> list[IncomingTransfer]:

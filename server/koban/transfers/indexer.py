@@ -90,7 +90,7 @@ class TransferIndexer:
 
     async def _index_block(self, session: AsyncSession, block: Block, block_update: BlockUpdate) -> None:
         depth = block_update.block.number - block.number
-        logs = block_update.logs if depth == 0 else await self._node.get_block_logs(block.hash)
+        logs = block_update.logs if depth == 0 else await self._node.get_block_logs(block)
         contents = await fetch_block_contents(self._node, block, logs)
         await self._record_transfers(session, contents, has_state=depth < STATE_BLOCK_COUNT)
 

@@ -105,3 +105,12 @@ async def test_indexing_node_is_not_reported_as_an_unknown_transaction(client, a
     api_node_proxy.fail_method("eth_getTransactionReceipt", "transaction indexing is in progress")
 
     assert get_error(await client.get(f"/tx/{UNKNOWN_HASH}")) == (503, "node_indexing")
+
+
+async def test_reports_a_failed_transaction_that_has_no_recipient_field(client, chain, account, api_node_proxy):
+    transaction_hash = await chain.send(account, "", data=bytes.fromhex("5f5ffd"))
+    contract_creation = await chain.request("eth_getTransactionByHash", transaction_hash)
+    del contract_creation["to"]
+    api_node_proxy.stub_method("eth_getTransactionByHash", contract_creation)
+
+    assert (await fetch_transaction(client, transaction_hash))["status"] == "failed"

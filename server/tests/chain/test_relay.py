@@ -1,4 +1,5 @@
 import time
+from datetime import timedelta
 
 import pytest
 import time_machine
@@ -7,6 +8,7 @@ from sqlmodel import select
 from koban.catalog.contracts import CONTRACTS
 from koban.chain.jobs import delete_expired_relay_records
 from koban.chain.models import RelayedTransaction
+from koban.chain.relay import RelayRecords
 from koban.node.broadcast import compute_transaction_hash
 from koban.node.client import get_node, open_node
 from koban.node.receipts import is_transaction_known
@@ -98,3 +100,10 @@ async def test_expired_record_is_deleted(session_factory, session, settings, swa
         await delete_expired_relay_records(session_factory)
 
     assert (await session.exec(select(RelayedTransaction))).all() == []
+
+
+@pytest.mark.parametrize("read", [RelayRecords.find_transaction, RelayRecords.list_nonces])
+async def test_read_releases_its_connection_before_the_node_is_called(session, read):
+    await read(RelayRecords(session, timedelta(minutes=5)), "0x")
+
+    assert not session.in_transaction()

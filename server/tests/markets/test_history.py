@@ -7,6 +7,7 @@ from sqlmodel import delete, select
 
 from koban.markets.backfill import backfill_candles
 from koban.markets.models import BlockSample, CandleCoverage, StoredCandle
+from koban.node.errors import NodeError
 from tests.support.candles import read_candles, set_exchange_rate, start_market_worker, store_samples
 from tests.support.pools import LINK, UNI, USDC, WETH
 from tests.support.random_market import CREATE_POOL, RandomTrader
@@ -133,6 +134,20 @@ async def test_interrupted_backfill_resumes_without_counting_a_block_twice(chain
     await progress.aclose()
 
     await assert_backfill_reproduces(live_candles, start_time, chain.node, session_factory)
+
+
+async def test_backfill_stops_where_the_node_has_pruned_its_receipts(
+    chain, worker, session_factory, node_proxy, proxied_node
+):
+    await chain.mine(FINALITY_BLOCK_COUNT)
+    node_proxy.stub_method("eth_getLogs", [])
+    node_proxy.stub_method("eth_getBlockReceipts", None)
+
+    with pytest.raises(NodeError, match="lacks the receipts"):
+        async for _ in backfill_candles(proxied_node, session_factory, start_time=0):
+            pass
+
+    assert await read_candles(session_factory) == {}
 
 
 async def test_restarted_worker_deletes_samples_that_were_orphaned_while_it_was_down(chain, worker, session_factory):

@@ -1,4 +1,5 @@
 import pytest
+from structlog.testing import capture_logs
 
 from koban.catalog.tokens import TOKENS_BY_SYMBOL
 from koban.node.errors import NodeError
@@ -116,9 +117,39 @@ async def test_ignores_an_older_head_from_a_lagging_node(chain, follower, step, 
     assert len(step.updates) == 1
 
 
+async def test_ignores_a_head_that_precedes_its_history(chain, follower, step, node_proxy):
+    older_head = await chain.request("eth_getBlockByHash", follower.latest_block.parent_hash, False)
+    node_proxy.stub_method("eth_getBlockByNumber", older_head)
+
+    await follower.poll()
+
+    assert step.updates == []
+
+
+async def test_delivers_a_block_with_more_logs_than_a_log_query_returns(chain, follower, step, node_proxy):
+    transaction_hash = await chain.mint(USDC, create_address(), 1)
+    node_proxy.max_log_count = 0
+
+    await follower.poll()
+
+    assert [log.transaction_hash for log in step.updates[0].logs] == [transaction_hash]
+
+
+@pytest.mark.parametrize("receipts", [None, []])
+async def test_withholds_a_block_whose_receipts_the_node_lacks(chain, follower, step, node_proxy, receipts):
+    await chain.mint(USDC, create_address(), 1)
+    node_proxy.stub_method("eth_getBlockReceipts", receipts)
+    node_proxy.stub_method("eth_getLogs", [])
+
+    await follower.try_poll()
+
+    assert step.updates == []
+
+
 async def test_resumes_at_the_block_whose_logs_it_could_not_fetch(chain, follower, step, node_proxy):
-    await chain.mine(2)
-    node_proxy.fail_method("eth_getLogs", "unknown block")
+    await chain.mine()
+    await chain.mint(USDC, create_address(), 1)
+    node_proxy.fail_method("eth_getBlockReceipts", "unknown block")
     with pytest.raises(NodeError):
         await follower.poll()
     node_proxy.clear_faults()
@@ -139,6 +170,16 @@ async def test_resets_only_the_step_that_failed(chain, follower, step, later_ste
 
     assert [update.is_reset for update in step.updates] == [True]
     assert [update.is_reset for update in later_step.updates] == [False, False]
+
+
+async def test_logs_the_nodes_reason_for_a_failed_step(node):
+    async def read_pruned_state(update):
+        raise NodeError("missing trie node")
+
+    with capture_logs() as records:
+        await BlockFollower(node, [read_pruned_state]).poll()
+
+    assert [(record["event"], record["reason"]) for record in records] == [("block_step_failed", "missing trie node")]
 
 
 async def test_added_step_starts_with_a_reset(chain, follower, step):

@@ -15,6 +15,10 @@ def create_transport(*responses):
     return RpcTransport(http_client, "https://node.test/api-key", retry_policy)
 
 
+def create_error_response(message):
+    return httpx.Response(200, json={"id": 0, "error": {"code": -32000, "message": message}})
+
+
 @pytest.mark.parametrize(
     "failure",
     [
@@ -32,12 +36,29 @@ async def test_retries_a_transient_failure(failure):
     assert await transport.request("eth_chainId") == "0x1"
 
 
-async def test_does_not_retry_an_rpc_error():
-    rejection = httpx.Response(200, json={"id": 0, "error": {"code": -32000, "message": "nonce too low"}})
-    transport = create_transport(rejection, httpx.Response(200, json=SUCCESS))
+@pytest.mark.parametrize(
+    "message",
+    [
+        "header not found",
+        "header for hash not found",
+        "unknown block",
+        "block not found: hash 0xab",
+        "block ab not found",
+        "0xab could not be found",
+    ],
+)
+async def test_retries_a_request_for_a_block_that_the_node_lacks(message):
+    transport = create_transport(create_error_response(message), httpx.Response(200, json=SUCCESS))
 
-    with pytest.raises(RpcError, match="nonce too low"):
-        await transport.request("eth_sendRawTransaction", "0x")
+    assert await transport.request("eth_call") == "0x1"
+
+
+@pytest.mark.parametrize("message", ["nonce too low", "finalized block not found", "execution reverted: unknown block"])
+async def test_does_not_retry_an_rpc_error(message):
+    transport = create_transport(create_error_response(message), httpx.Response(200, json=SUCCESS))
+
+    with pytest.raises(RpcError, match=message):
+        await transport.request("eth_call")
 
 
 async def test_reads_an_rpc_error_that_has_http_status_400():

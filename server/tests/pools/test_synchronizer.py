@@ -97,7 +97,7 @@ async def test_following_blocks_reads_no_state(chain, node_proxy, proxied_node):
 
     await follower.poll()
 
-    assert "eth_getLogs" in node_proxy.requests
+    assert "eth_getBlockReceipts" in node_proxy.requests
     assert "eth_call" not in node_proxy.requests
 
 

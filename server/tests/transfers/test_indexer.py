@@ -68,6 +68,20 @@ async def test_separates_ether_from_a_contract_from_the_rest_of_its_block(client
     assert set(await fetch_transfers(client, wallet.address)) == expected
 
 
+async def test_request_count_does_not_grow_with_a_blocks_transactions(chain, wallet, sender, index_blocks, node_proxy):
+    async def count_requests(transaction_count):
+        for _ in range(transaction_count):
+            await chain.send(sender, wallet.address, value=5)
+        await chain.mine()
+        node_proxy.requests.clear()
+        await index_blocks()
+        return len(node_proxy.requests)
+
+    await chain.set_automine(False)
+
+    assert await count_requests(1) >= await count_requests(10)
+
+
 async def test_rotation_reaches_every_address(client, chain, wallet, sender, index_blocks, monkeypatch):
     for _ in range(4):
         await fetch_page(client, create_address())

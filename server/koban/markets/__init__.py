@@ -1,1 +1,0 @@
-"""Token prices, candles and market statistics, derived from Uniswap pools and Chainlink feeds."""

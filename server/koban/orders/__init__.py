@@ -1,1 +1,0 @@
-"""Limit orders: signed off chain, matched on every block and filled through LimitOrderSettlement."""

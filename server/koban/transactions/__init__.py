@@ -1,1 +1,0 @@
-"""The durable sender of the operator's own transactions: order fills and gift payouts."""

@@ -119,3 +119,10 @@ test('Address book', async ({ app, page, capture, captureVariants }) => {
   await expect(page.getByText('Address saved')).not.toBeInViewport();
   await captureVariants('address-book');
 });
+
+test('Send from an empty wallet', async ({ app, capture, page }) => {
+  await app.openWithWallet();
+  await getButton(page, 'Send').click();
+  await expect(page.getByText('You have no ETH to send.')).toBeVisible();
+  await capture('send-no-funds');
+});

@@ -1,5 +1,5 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { AmountCard } from '../../components/AmountCard';
@@ -25,6 +25,12 @@ export function PairCards({ pair, onChangePair, srcCard, dstCard }) {
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: withTiming(`${flipCount * 180}deg`, { duration: ANIMATION_MS }) }],
   }));
+
+  // An amount fixes a default pair, which could otherwise change under it when a token arrives.
+  const hasAmount = srcCard.value !== '';
+  useEffect(() => {
+    if (hasAmount) onChangePair(pair);
+  }, [hasAmount, onChangePair, pair]);
 
   function changePair(nextPair) {
     // An amount follows its token to the other side.

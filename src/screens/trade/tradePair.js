@@ -2,7 +2,7 @@ import { ETHER, getToken, getTokenBySymbol } from '../../ethereum/catalog';
 
 const USDC = getTokenBySymbol('USDC');
 
-export function createDefaultPair(srcToken = ETHER) {
+export function createDefaultPair(srcToken) {
   return { srcToken, dstToken: srcToken.priceId === ETHER.priceId ? USDC : ETHER };
 }
 

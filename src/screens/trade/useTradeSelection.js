@@ -1,23 +1,21 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { selectHoldings } from '../../slices/portfolioSelectors';
+import { useDefaultToken } from '../../hooks/useDefaultToken';
 import { applyPairParams, createDefaultPair } from './tradePair';
 
-/** Holds Trade's tab and token pair. The pair starts at the largest holding, and each new `params` object overrides both. */
+/** Holds Trade's tab and token pair. The pair follows the largest holding until `setPair` or new `params` set it. */
 export function useTradeSelection(params) {
-  const largestToken = useSelector(state => selectHoldings(state).find(holding => holding.value > 0)?.token);
+  const defaultToken = useDefaultToken();
   const [tab, setTab] = useState('swap');
   const [selectedPair, setPair] = useState(null);
   const [appliedParams, setAppliedParams] = useState();
-  const pair = selectedPair ?? createDefaultPair(largestToken);
+  const pair = selectedPair ?? createDefaultPair(defaultToken);
 
   if (params && params !== appliedParams) {
     setAppliedParams(params);
     setTab(params.tab ?? 'swap');
-    setPair(applyPairParams(pair, params));
-  } else if (!selectedPair && largestToken) {
-    // From here on, a change of prices or balances must not change the form.
-    setPair(pair);
+    if (params.srcToken || params.dstToken) {
+      setPair(applyPairParams(pair, params));
+    }
   }
 
   return { tab, setTab, pair, setPair };

@@ -52,6 +52,11 @@ export function SendScreen({ navigation, route }) {
     <Screen header={<ScreenHeader title="Send" />} footer={footer}>
       <OfflineBanner />
       {fields.paymentError && <Notice tone="negative">{fields.paymentError}</Notice>}
+      {validation.balance === 0n && (
+        <Notice tone="neutral" action={{ label: 'Receive', onPress: () => navigation.navigate(Routes.RECEIVE) }}>
+          You have no {token.symbol} to send.
+        </Notice>
+      )}
       <RecipientField
         value={fields.recipientText}
         recipient={recipient}

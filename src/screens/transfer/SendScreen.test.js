@@ -3,12 +3,14 @@ import { ZeroAddress } from 'ethers';
 import { renderScreen } from '../../../test/render';
 import { createTransactionFixture, RECIPIENT, USDC } from '../../../test/transactions';
 import { TEST_ADDRESS } from '../../../test/wallet';
+import { refreshBalances } from '../../actions/balancesActions';
 import { refreshTransfers } from '../../actions/transfersActions';
 import { ApiError } from '../../api/httpClient';
 import { CONTRACTS, ETHER_ADDRESS } from '../../ethereum/catalog';
 import { Routes } from '../../navigation/routes';
 import { connectivityChanged } from '../../slices/connectionSlice';
 import { contactSaved } from '../../slices/contactsSlice';
+import { pricesReceived } from '../../slices/pricesSlice';
 import { shortenHex } from '../../utils/format';
 import { SendScreen } from './SendScreen';
 
@@ -55,6 +57,28 @@ test('opens Review with the parsed recipient and amount', async () => {
     name: Routes.SEND_REVIEW,
     params: { recipient: RECIPIENT, amount: '12500000' },
   });
+});
+
+test('starts with the largest holding', async () => {
+  const prices = [
+    { priceId: 'eth', price: 100 },
+    { priceId: 'usdc', price: 1 },
+  ];
+  fixture.dispatch(pricesReceived({ currency: 'USD', prices, fetchedAt: Date.now() }));
+
+  await renderSendScreen();
+
+  expect(screen.getByRole('button', { name: 'You send token: USDC' })).toBeOnTheScreen();
+});
+
+test('offers Receive when there is nothing to send', async () => {
+  chainApi.setBalance(TEST_ADDRESS, ETHER_ADDRESS, 0n);
+  await fixture.dispatch(refreshBalances());
+  const { getCurrentRoute } = await renderSendScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Receive' }));
+
+  expect(getCurrentRoute().name).toBe(Routes.RECEIVE);
 });
 
 test('disables Review while offline', async () => {

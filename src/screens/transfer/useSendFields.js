@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
 import { formatAmountInput } from '../../ethereum/amount';
-import { ETHER, getToken } from '../../ethereum/catalog';
+import { getToken } from '../../ethereum/catalog';
 import { resolvePayment } from '../../ethereum/payment';
 import { isPaymentUri } from '../../ethereum/paymentUri';
+import { useDefaultToken } from '../../hooks/useDefaultToken';
 import { useServices } from '../../hooks/useServices';
 import { captureResult } from '../../utils/captureResult';
 
 const INITIAL_FIELDS = {
-  token: ETHER,
   recipientText: '',
   amountText: '',
   isMax: false,
@@ -30,7 +30,8 @@ function applyPayment(fields, { recipient, tokenAddress, amount }) {
 /** Holds what the user entered on Send. `params` prefills it, from a `paymentUri` or from single values. */
 export function useSendFields(params) {
   const { chainId } = useServices().config;
-  const [fields, setFields] = useState(INITIAL_FIELDS);
+  const defaultToken = useDefaultToken();
+  const [fields, setFields] = useState({ ...INITIAL_FIELDS, token: defaultToken });
 
   const applyPaymentUri = useCallback(
     uri => {

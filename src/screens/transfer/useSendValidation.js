@@ -50,6 +50,7 @@ export function useSendValidation({ token, recipientText, amountText, isMax, spe
     recipient,
     recipientError: recipientError?.message,
     recipientType: recipient ? estimate.recipientType : undefined,
+    balance,
     amount: validAmount,
     amountError,
     maxAmountText: formatMaxAmount(token, balance, estimate.lastEstimate, speed),

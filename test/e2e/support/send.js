@@ -23,7 +23,7 @@ async function fillSendForm(page, { recipient, amount, symbol }) {
   await getButton(page, 'Send').click();
   await page.getByLabel('Recipient address').fill(recipient);
   if (symbol) {
-    await getButton(page, 'You send token: ETH').click();
+    await page.getByRole('button', { name: 'You send token:' }).click();
     await page
       .getByRole('dialog')
       .getByRole('button', { name: new RegExp(`^${symbol},`) })

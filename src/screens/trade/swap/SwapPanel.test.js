@@ -7,10 +7,12 @@ import {
   pressButton,
   renderTradeScreen,
 } from '../../../../test/swapScreen';
+import { TEST_ADDRESS } from '../../../../test/wallet';
+import { refreshBalances } from '../../../actions/balancesActions';
 import { ApiError } from '../../../api/httpClient';
 import { ETHER, getTokenBySymbol } from '../../../ethereum/catalog';
 import { Routes } from '../../../navigation/routes';
-import { connectivityChanged } from '../../../slices/connectionSlice';
+import { connectivityChanged, eventsReceived } from '../../../slices/connectionSlice';
 
 jest.useFakeTimers();
 
@@ -18,11 +20,43 @@ function answerAfterTwoSeconds(request) {
   return new Promise(resolve => setTimeout(resolve, 2_000, answerQuoteRequest(request)));
 }
 
+function receiveLargestHolding({ chainApi, store }) {
+  chainApi.setBalance(TEST_ADDRESS, getTokenBySymbol('USDC').address, 10_000_000_000n);
+  return act(() => store.dispatch(refreshBalances()));
+}
+
 test('starts with the largest holding', async () => {
   await renderTradeScreen({ balances: { ETH: '1', USDC: '5000' } });
 
   expect(getButton('You pay token: USDC')).toBeOnTheScreen();
   expect(getButton('You receive token: ETH')).toBeOnTheScreen();
+});
+
+test('an empty form follows a larger holding that arrives', async () => {
+  const testContext = await renderTradeScreen({ params: { tab: 'swap' } });
+
+  await receiveLargestHolding(testContext);
+
+  expect(getButton('You pay token: USDC')).toBeOnTheScreen();
+});
+
+test('a typed amount keeps its token when the first holding arrives', async () => {
+  const testContext = await renderTradeScreen({ balances: {} });
+  await enterAmount('1');
+
+  await receiveLargestHolding(testContext);
+
+  expect(getButton('You pay token: ETH')).toBeOnTheScreen();
+});
+
+test('a price tick does not change the pair', async () => {
+  const { store } = await renderTradeScreen({ balances: { ETH: '1', USDC: '2800' } });
+
+  await act(async () =>
+    store.dispatch(eventsReceived([{ type: 'price', currency: 'USD', priceId: 'eth', price: 2700 }])),
+  );
+
+  expect(getButton('You pay token: ETH')).toBeOnTheScreen();
 });
 
 test('takes the pair and the amount from the route parameters', async () => {

@@ -17,7 +17,7 @@ import { WrapNotice } from './WrapNotice';
 
 /** Visible while `review`, `{ walletId, quote, slippageBps, approvalSteps, fees }`, is not null. */
 export function SwapReviewSheet({ review, onChange, onClose, onSubmitted }) {
-  const { steps, flow, refresh, remainingFeeWei } = useSwapReview(review, onChange);
+  const { steps, flow, refresh, remainingFeeWei, remainingStepCount } = useSwapReview(review, onChange);
 
   return (
     <Sheet
@@ -37,14 +37,14 @@ export function SwapReviewSheet({ review, onChange, onClose, onSubmitted }) {
       onClose={onClose}
       onHide={refresh.clearError}
     >
-      {review && <ReviewFigures review={review} feeWei={remainingFeeWei} />}
+      {review && <ReviewFigures review={review} feeWei={remainingFeeWei} stepCount={remainingStepCount} />}
       {!flow.hasStarted && <QueueNotice />}
       {steps.length > 1 && <StepList steps={steps} statuses={flow.statuses} />}
     </Sheet>
   );
 }
 
-function ReviewFigures({ review: { walletId, quote, slippageBps }, feeWei }) {
+function ReviewFigures({ review: { walletId, quote, slippageBps }, feeWei, stepCount }) {
   const dstToken = getToken(quote.dstToken);
   const srcAmount = BigInt(quote.srcAmount);
   const dstAmount = BigInt(quote.dstAmount);
@@ -69,7 +69,7 @@ function ReviewFigures({ review: { walletId, quote, slippageBps }, feeWei }) {
       <View>
         <SigningWalletRow walletId={walletId} />
         {isSwap && <MinReceivedRow quote={quote} slippageBps={slippageBps} />}
-        <NetworkFeeRow feeWei={feeWei} />
+        <NetworkFeeRow label={stepCount > 1 ? `Fee for ${stepCount} steps` : 'Network fee'} feeWei={feeWei} />
       </View>
     </>
   );

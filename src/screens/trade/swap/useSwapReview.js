@@ -33,7 +33,7 @@ export function useSwapReview(review, setReview) {
 
   const remainingSteps = steps.filter((step, index) => flow.statuses[index] !== 'done');
   const remainingFeeWei = remainingSteps.reduce((sum, step) => sum + estimateStepFee(step), 0n);
-  return { steps, flow, refresh, remainingFeeWei };
+  return { steps, flow, refresh, remainingFeeWei, remainingStepCount: remainingSteps.length };
 }
 
 function createSwapStep({ quote, slippageBps }) {

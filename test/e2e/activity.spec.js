@@ -1,3 +1,5 @@
+const fs = require('node:fs');
+
 const { ETHER_ADDRESS } = require('../../dev/chain/catalog');
 const { expect, test } = require('./fixtures');
 const { getVisibleText } = require('./support/send');
@@ -13,6 +15,20 @@ test('lists incoming ether and tokens as they arrive', async ({ app, chain, page
 
   await expect(getVisibleText(page, '+0.80 ETH')).toBeVisible();
   await expect(getVisibleText(page, '+25.00 DAI')).toBeVisible();
+});
+
+test('exports an incoming transfer with its exact amount', async ({ app, chain, page }) => {
+  const { address } = await app.openWithWallet();
+  await app.openTab('Activity');
+  await expect(page.getByText('No activity yet')).toBeVisible();
+  await chain.fund(address, { DAI: '25.123456789' });
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Export as CSV' }).click(),
+  ]);
+
+  expect(fs.readFileSync(await download.path(), 'utf8')).toContain('Receive,Confirmed,,,25.123456789,DAI');
 });
 
 test('mounts only the visible rows of 5,000 entries', async ({ app, page }) => {

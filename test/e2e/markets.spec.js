@@ -43,6 +43,17 @@ test('acceptance 12: the watchlist keeps a dragged order after a restart', async
   await expect.poll(() => listWatchedSymbols(page)).toEqual(['UNI', 'ETH', 'LINK']);
 });
 
+test('Markets keeps its tab after a visit to another screen', async ({ app, page }) => {
+  await app.openWithWallet();
+  await app.openTab('Markets');
+  await app.openTab('Gainers');
+
+  await app.openTab('Trade');
+  await app.openTab('Markets');
+
+  await expect(page.getByRole('tab', { name: 'Gainers', selected: true })).toBeVisible();
+});
+
 test('a price set in the dev console moves Markets, Home and the open chart', async ({ app, page, context, stack }) => {
   const consolePage = await context.newPage();
   await consolePage.route(`${stack.urls.preview}/**`, route => route.abort());

@@ -13,13 +13,17 @@ const {
 } = require('./support/swap');
 const { choosePin } = require('./support/wallet');
 
+async function copyAddress(page) {
+  await page.getByRole('button', { name: 'Copy address' }).click();
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
 test('a new wallet swaps ETH for USDC and back', async ({ app, chain, page }) => {
   await app.open();
   await getButton(page, 'Create wallet').click();
   await getButton(page, 'Back up later').click();
   await choosePin(page);
-  await page.getByRole('button', { name: 'Copy address' }).click();
-  const address = await page.evaluate(() => navigator.clipboard.readText());
+  const address = await copyAddress(page);
   await chain.fund(address, { ETH: '2' });
   await expect(page.getByText('2.00 ETH')).toBeVisible();
   const etherPrice = await chain.getPrice('ETH');
@@ -58,6 +62,39 @@ test('acceptance 6: Refresh quote replaces Confirm 31 seconds after a quote', as
   await expect(getButton(page, 'Confirm')).toBeHidden();
   await getButton(page, 'Refresh quote').click();
   await expect(getButton(page, 'Confirm')).toBeEnabled();
+});
+
+test('a form survives a change of wallet and currency, and the wallet that it names pays', async ({
+  app,
+  chain,
+  page,
+}) => {
+  const mainWallet = await app.openWithWallet({ balances: { ETH: '2' } });
+  await app.openTab('Trade');
+  await enterAmount(page, '1');
+
+  await app.openTab('Home');
+  await getButton(page, 'Switch wallet: Main wallet').click();
+  await getButton(page, 'Add wallet').click();
+  await getButton(page, 'Create wallet').click();
+  await getButton(page, 'Back up later').click();
+  await app.enterPin();
+  const address = await copyAddress(page);
+  await chain.fund(address, { ETH: '3' });
+  await app.openTab('Profile');
+  await page.getByRole('button', { name: /Display currency/ }).click();
+  await page.getByRole('radio', { name: /EUR/ }).click();
+
+  await app.openTab('Trade');
+  await expect(page.getByRole('textbox', { name: 'You pay' })).toHaveValue('1');
+  // A new amount gets a new quote, since the first may have expired on a slow machine.
+  await openReview(page, '1.5');
+  await expect(page.getByRole('dialog')).toContainText(/1\.5 ETH€.*Wallet 2/);
+  await signStep(page, 'Swap now');
+  await expectStatus(page, 'Confirmed');
+
+  expect(await chain.getBalance(address, 'USDC')).toBeGreaterThan(0n);
+  expect(await chain.getBalance(mainWallet.address, 'ETH')).toBe(parseEther('2'));
 });
 
 test('Max on ether leaves enough for the network fee', async ({ app, chain, page }) => {

@@ -47,3 +47,12 @@ test('reports a recipient that refuses ether before the PIN', async ({ app, chai
   await expect(page.getByRole('alert')).toContainText('accept');
   await expect(getButton(page, 'Review')).toBeDisabled();
 });
+
+test('asks before Back discards a typed amount', async ({ app, page }) => {
+  await app.openWithWallet({ balances: { ETH: '1' } });
+  await fillSendForm(page, { recipient: '', amount: '0.1' });
+
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByText('Discard this transfer?')).toBeVisible();
+});

@@ -1,12 +1,14 @@
 import asyncio
 
 import pytest
+from sqlmodel import select
 
 from koban.catalog.tokens import TOKENS_BY_SYMBOL
 from koban.node.receipts import fetch_receipt
 from koban.redemptions.models import CodeKind
 from koban.redemptions.payouts import PayoutProcessor
 from koban.redemptions.progress import MAX_FAILED_TRANSFERS_PER_USE
+from koban.transactions.models import OutgoingTransaction
 from koban.transactions.sender import TransactionSender
 from koban.transactions.tracking import track_transactions
 from tests.support.orders import fetch_balance
@@ -66,11 +68,19 @@ async def pending_redemption(create_code, redeem_code):
 
 
 @pytest.fixture
-def sign_reverting_transfer(chain, worker, wallet_address):
-    async def sign_reverting_transfer():
-        """Sign the pending USDC payout, then block its recipient before the broadcast."""
-        await worker.processor.advance_payouts()
+def block_recipient(chain, wallet_address):
+    async def block_recipient():
         await chain.send(await chain.create_account(), USDC_ADDRESS, SET_BLOCKED.encode(wallet_address, True))
+        await chain.mine()
+
+    return block_recipient
+
+
+@pytest.fixture
+def sign_reverting_transfer(worker, block_recipient):
+    async def sign_reverting_transfer():
+        await worker.processor.advance_payouts()
+        await block_recipient()
 
     return sign_reverting_transfer
 
@@ -281,6 +291,24 @@ async def test_failed_gift_card_pays_no_ether(
     await worker.run_until_final()
 
     assert await node.get_balance(wallet_address) == 0
+
+
+async def test_transfer_that_fails_after_a_reorganization_leaves_no_nonce_gap(
+    worker, chain, session, create_code, redeem_code, block_recipient
+):
+    await create_code("USDC", kind=CodeKind.GIFT, amount=1)
+    await redeem_code()
+    await worker.run_blocks(2)
+    transfer, stipend = await session.exec(select(OutgoingTransaction).order_by(OutgoingTransaction.nonce))
+    await chain.request("anvil_dropAllTransactions")
+    await chain.reorganize(depth=1)
+    await block_recipient()
+    await worker.treasury.broadcast(transfer)
+    await chain.mine(FINALITY_BLOCK_COUNT)
+
+    await worker.run_blocks(2)
+
+    assert await chain.node.get_nonce(worker.treasury.address) == stipend.nonce + 1
 
 
 async def test_payout_finishes_after_account_deletion(worker, user_client, pending_redemption, fetch_dai_balance):

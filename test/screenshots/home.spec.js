@@ -42,6 +42,13 @@ test('Home while loading, failed and empty', async ({ app, page, capture, captur
   await captureVariants('empty');
 });
 
+test('Home offline', async ({ app, context, page, captureVariants }) => {
+  await app.openWithWallet({ balances: BALANCES });
+  await expect(page.getByText('3,120.00 USDC')).toBeVisible();
+  await context.setOffline(true);
+  await captureVariants('offline');
+});
+
 test('Home with extreme content', async ({ app, page, captureVariants }) => {
   await app.openWithWallet({ balances: { USDC: '123456789', ELON: '987654321012' } });
   const [wallet] = await page.evaluate(() => window.koban.store.getState().wallets.items);

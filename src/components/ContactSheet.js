@@ -38,6 +38,7 @@ export function ContactSheet({ isVisible, contact = null, initialAddress = '', o
       <Sheet isVisible={isVisible} title={contact ? 'Edit address' : 'New address'} footer={footer} onClose={onClose}>
         <TextField
           label="Name"
+          placeholder="Whose address is it?"
           value={form.name}
           error={form.nameError}
           autoCapitalize="words"

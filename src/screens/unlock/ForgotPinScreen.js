@@ -41,16 +41,20 @@ export function ForgotPinScreen({ onBack }) {
     >
       <Heading
         title="Forgot your PIN?"
-        description="Nobody can reset it. Erase the wallets on this phone, then import each one again from its recovery phrase, file or key. Erasing also signs you out and clears your address book."
+        description="Nobody can reset it. Erase the wallets on this phone, then import each one again from its recovery phrase, file or key. Erasing also signs you out and clears your activity and address book."
       />
       {isBiometricsEnabled && (
         <Notice tone="positive" icon={biometry.icon} title="No need to erase.">
           Go back, unlock with {biometry.name}, then choose Change PIN in Profile.
         </Notice>
       )}
-      {namesWithoutBackup.length > 0 && (
+      {namesWithoutBackup.length > 0 ? (
         <Notice tone="negative" icon={ShieldAlert} title={`Not backed up: ${namesWithoutBackup.join(', ')}.`}>
           Erasing loses these funds for good.
+        </Notice>
+      ) : (
+        <Notice icon={ShieldAlert} title="Find your backup first.">
+          Without it, erasing loses your funds for good.
         </Notice>
       )}
       <ConfirmationField

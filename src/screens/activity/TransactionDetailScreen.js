@@ -39,23 +39,24 @@ export function TransactionDetailScreen({ navigation, route }) {
 
   const isTransfer = entry.kind === 'send' || entry.kind === 'receive';
   const isSignedHere = entry.nonce !== undefined;
-  // The footer holds one row of buttons, so the explorer link scrolls with the content while an action is possible.
-  const isActionable = isSignedHere && entry.status !== 'confirmed';
-  const footer = hash && (
+  const actions = isSignedHere && (
     <>
-      {isSignedHere && <EntryActions entry={entry} />}
-      {!isActionable && explorerButton}
+      <EntryActions entry={entry} />
+      {entry.status === 'confirmed' && <Button label="Done" onPress={() => navigation.goBack()} />}
     </>
   );
 
   return (
-    <Screen header={<ScreenHeader title={isTransfer ? 'Transfer' : getEntryName(entry)} />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title={isTransfer ? 'Transfer' : getEntryName(entry)} />}
+      footer={actions || explorerButton}
+    >
       {entry.status === 'pending' && <OfflineBanner message="The status will update when you reconnect." />}
       <EntrySummary entry={entry} />
       <EntryNotice entry={entry} />
       {isSignedHere && entry.status !== 'unknown' && <EntryProgress entry={entry} />}
       <EntryFacts entry={entry} />
-      {isActionable && explorerButton}
+      {isSignedHere && explorerButton}
       {entry.kind === 'send' && entry.status === 'confirmed' && <SaveRecipientButton address={entry.to} />}
     </Screen>
   );

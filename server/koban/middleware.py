@@ -2,6 +2,7 @@
 
 import asyncio
 import time
+from typing import cast
 
 import structlog
 from starlette.exceptions import HTTPException
@@ -93,21 +94,29 @@ class TimeoutMiddleware:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
-        has_responded = False
+        request_task = cast(asyncio.Task[None], asyncio.current_task())
+        timeout_response_task: asyncio.Task[None] | None = None
 
-        async def send_and_record(message: Message) -> None:
-            nonlocal has_responded
-            has_responded = True
-            await send(message)
+        def handle_timeout() -> None:
+            nonlocal timeout_response_task
+            # The answer does not wait for the cancellation, which takes psycopg up to 10 s on a dead connection.
+            error = ApiError(503, "request_timeout", "Koban is taking too long to answer. Try again shortly.")
+            timeout_response_task = asyncio.create_task(build_error_response(error)(scope, receive, send))
+            request_task.cancel()
 
-        request_task = asyncio.ensure_future(self.app(scope, receive, send_and_record))
-        await asyncio.wait([request_task], timeout=self._timeout_seconds)
-        if request_task.done() or has_responded:
-            await request_task
-            return
+        async def send_unless_timed_out(message: Message) -> None:
+            timer.cancel()
+            if timeout_response_task is None:
+                await send(message)
 
-        # The answer does not wait for the cancellation, which takes psycopg up to 10 s on a dead connection.
-        request_task.cancel()
-        error = ApiError(503, "request_timeout", "Koban is taking too long to answer. Try again shortly.")
-        await build_error_response(error)(scope, receive, send)
-        await asyncio.gather(request_task, return_exceptions=True)
+        timer = asyncio.get_running_loop().call_later(self._timeout_seconds, handle_timeout)
+        try:
+            await self.app(scope, receive, send_unless_timed_out)
+        except asyncio.CancelledError:
+            # Any cancellation besides the timer's comes from the server's shutdown.
+            if timeout_response_task is None or request_task.uncancel() > 0:
+                raise
+        finally:
+            timer.cancel()
+            if timeout_response_task is not None:
+                await timeout_response_task

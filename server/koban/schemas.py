@@ -2,6 +2,7 @@
 
 import re
 from enum import StrEnum
+from functools import lru_cache
 from typing import Annotated
 
 from pydantic import (
@@ -41,6 +42,7 @@ class Currency(StrEnum):
     GBP = "GBP"
 
 
+@lru_cache(maxsize=4_096)
 def normalize_address(address: str) -> str:
     """Return `address` checksummed. A mixed-case address must already carry its EIP-55 checksum."""
     digits = address[2:]

@@ -51,6 +51,35 @@ async def test_unresponsive_endpoint_answers_503(sample_app):
     assert (response.status_code, response.json()["code"]) == (503, "request_timeout")
 
 
+async def test_timeout_response_does_not_wait_for_a_slow_cancellation():
+    messages = asyncio.Queue()
+    has_cleaned_up = asyncio.Event()
+
+    async def clean_up_slowly(scope, receive, send):
+        try:
+            await asyncio.Future()
+        finally:
+            await has_cleaned_up.wait()
+
+    request_task = asyncio.create_task(TimeoutMiddleware(clean_up_slowly, 0)({"type": "http"}, None, messages.put))
+    response_start = await messages.get()
+    has_cleaned_up.set()
+    await request_task
+
+    assert response_start["status"] == 503
+
+
+async def test_cancellation_at_shutdown_passes_through_the_timeout():
+    async def cancel_request(scope, receive, send):
+        request_task.cancel()
+        await asyncio.Future()
+
+    request_task = asyncio.create_task(TimeoutMiddleware(cancel_request, 3_600)({"type": "http"}, None, None))
+
+    with pytest.raises(asyncio.CancelledError):
+        await request_task
+
+
 async def test_unexpected_error_reveals_no_detail(sample_app):
     response = await send_request(sample_app, "/failing")
 

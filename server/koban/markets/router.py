@@ -1,11 +1,11 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
 
 from koban.markets.intervals import ChartRange, Interval
 from koban.markets.schemas import ChartPublic, MarketStatsPublic, PriceId, PricesPublic, SparklinesPublic
 from koban.markets.service import MarketReaderDep
-from koban.markets.ticker import TickerDep
+from koban.markets.ticker import get_ticker
 from koban.pools.dependencies import PoolRegistryDep
 from koban.schemas import Currency
 
@@ -15,13 +15,13 @@ PriceIdQuery = Annotated[PriceId, Query(alias="priceId")]
 
 
 @router.get("/prices", response_model=PricesPublic)
-async def get_prices(ticker: TickerDep, currency: Currency = Currency.USD) -> Response:
-    return Response(ticker.get_prices_body(currency), media_type="application/json")
+async def get_prices(request: Request, currency: Currency = Currency.USD) -> Response:
+    return Response(get_ticker(request).get_prices_body(currency), media_type="application/json")
 
 
 @router.get("/sparklines", response_model=SparklinesPublic)
-async def get_sparklines(ticker: TickerDep, currency: Currency = Currency.USD) -> Response:
-    return Response(await ticker.fetch_sparklines_body(currency), media_type="application/json")
+async def get_sparklines(request: Request, currency: Currency = Currency.USD) -> Response:
+    return Response(await get_ticker(request).fetch_sparklines_body(currency), media_type="application/json")
 
 
 @router.get("/chart")

@@ -1,9 +1,8 @@
 """The price payloads of an API process, serialized once per block instead of once per client."""
 
 from collections.abc import Mapping
-from typing import Annotated, NamedTuple, cast
+from typing import NamedTuple, cast
 
-from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from pydantic import TypeAdapter
 
@@ -105,8 +104,6 @@ def _calculate_change(price: float | None, previous_price: float | None) -> floa
     return round((price / previous_price - 1) * 100, CHANGE_DECIMALS)
 
 
-async def get_ticker(connection: HTTPConnection) -> Ticker:
+def get_ticker(connection: HTTPConnection) -> Ticker:
+    """Not a FastAPI dependency, because resolving one takes longer than the rest of the /prices endpoint."""
     return cast(Ticker, connection.app.state.ticker)
-
-
-TickerDep = Annotated[Ticker, Depends(get_ticker)]

@@ -47,12 +47,14 @@ def _add_route(routes: list[Route], hops: tuple[Hop, ...], part_amount: int) -> 
     Output is concave in input, so the first maximum is the global one.
     """
     split_routes = [*routes, Route(hops, src_amount=0, dst_amount=0, gas=0)]
+    total_output = sum_outputs(routes)
     while True:
         candidates = [_move_part(split_routes, index, part_amount) for index in range(len(split_routes) - 1)]
         best_candidate = max(candidates, key=sum_outputs, default=[])
-        if sum_outputs(best_candidate) <= sum_outputs(split_routes):
+        candidate_output = sum_outputs(best_candidate)
+        if candidate_output <= total_output:
             return split_routes
-        split_routes = best_candidate
+        split_routes, total_output = best_candidate, candidate_output
 
 
 def _move_part(routes: list[Route], index: int, part_amount: int) -> list[Route]:

@@ -1,21 +1,16 @@
-from typing import Annotated
+from fastapi import APIRouter, Request
 
-from fastapi import APIRouter, Query
-
-from koban.pools.dependencies import PoolRegistryDep
-from koban.quotes.schemas import Quote
+from koban.pools.dependencies import get_pool_registry
+from koban.queries import describe_query, parse_query
+from koban.quotes.schemas import Quote, QuoteQuery
 from koban.quotes.service import create_quote
-from koban.schemas import Address, PositiveAmount
 
 router = APIRouter(tags=["quotes"])
 
 
-@router.get("/quote")
-async def get_quote(
-    registry: PoolRegistryDep,
-    src_token: Annotated[Address, Query(alias="srcToken")],
-    dst_token: Annotated[Address, Query(alias="dstToken")],
-    src_amount: Annotated[PositiveAmount, Query(alias="srcAmount")],
-) -> Quote:
+@router.get("/quote", openapi_extra=describe_query(QuoteQuery))
+async def get_quote(request: Request) -> Quote:
     """Return the routes with the highest output net of gas for selling exactly `srcAmount`."""
-    return create_quote(registry.get_graph(), src_token, dst_token, src_amount)
+    query = parse_query(request, QuoteQuery)
+    registry = await get_pool_registry(request)
+    return create_quote(registry.get_graph(), query.src_token, query.dst_token, query.src_amount)

@@ -2,7 +2,13 @@ from typing import Literal
 
 from pydantic import Field
 
-from koban.schemas import Address, Amount, ApiModel
+from koban.schemas import Address, Amount, ApiModel, PositiveAmount
+
+
+class QuoteQuery(ApiModel):
+    src_token: Address
+    dst_token: Address
+    src_amount: PositiveAmount
 
 
 class QuoteHop(ApiModel):

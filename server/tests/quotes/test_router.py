@@ -56,6 +56,12 @@ async def test_amount_that_is_not_a_positive_uint256_is_refused(client, src_amou
     assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
 
 
+async def test_missing_parameter_is_named(client):
+    response = await client.get("/quote", params={"srcToken": ETHER_ADDRESS, "srcAmount": "1"})
+
+    assert (response.status_code, response.json()["message"]) == (422, "Invalid dstToken: Field required")
+
+
 async def test_routes_are_ranked_at_the_tip_that_the_app_pays(app, client):
     fees = (await client.get("/chain/fee")).json()
 

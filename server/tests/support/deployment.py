@@ -23,11 +23,11 @@ POLL_INTERVAL_SECONDS = 0.1
 STARTUP_TIMEOUT_SECONDS = 180
 
 
-async def wait_until_healthy(api):
+async def wait_until_healthy(api, path="/health"):
     async def is_healthy():
         assert api.is_running, api.read_log()
         try:
-            return (await client.get("/health")).is_success
+            return (await client.get(path)).is_success
         except httpx.TransportError:
             return False
 

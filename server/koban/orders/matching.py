@@ -10,12 +10,12 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, JSON, ColumnElement, Double, Numeric, String, Uuid, cast, column, literal
-from sqlmodel import and_, any_, col, func, or_, select
+from sqlalchemy import JSON, Double, Numeric, String, cast, column, literal
+from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from koban.catalog.tokens import TOKENS
-from koban.database import get_utc_now
+from koban.database import get_utc_now, is_any_of
 from koban.errors import ApiError
 from koban.orders.bounds import QuoteBounds
 from koban.orders.models import LimitOrder
@@ -59,7 +59,7 @@ async def match_orders(session: AsyncSession, graph: PoolGraph) -> Sequence[Limi
 
     result = await session.exec(
         select(LimitOrder)
-        .where(build_id_condition(executable_ids))
+        .where(is_any_of(col(LimitOrder.id), executable_ids))
         .order_by(col(LimitOrder.attempted_at).nulls_first(), col(LimitOrder.created_at))
     )
     return result.all()
@@ -123,15 +123,10 @@ async def mark_touched_orders(
         for order in orders
         if order.touched_at is None and order.target_rate <= rates[order.src_token, order.dst_token].mid_rate
     ]
-    touched_orders = await lock_idle_orders(session, build_id_condition(touched_ids))
+    touched_orders = await lock_idle_orders(session, is_any_of(col(LimitOrder.id), touched_ids))
     for order in touched_orders:
         order.touched_at = get_utc_now()
     await publish_order_events(session, touched_orders)
-
-
-def build_id_condition(order_ids: list[UUID]) -> ColumnElement[bool]:
-    """Use one array, because IN takes a parameter per id and a statement allows 65,535."""
-    return col(LimitOrder.id) == any_(literal(order_ids, ARRAY(Uuid)))
 
 
 def reaches_target(order: OrderSummary | LimitOrder, output: float) -> bool:

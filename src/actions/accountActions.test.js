@@ -5,7 +5,7 @@ import { createOrderRecord } from '../../dev/fakeApi/orderRoutes';
 import { selectIsSignedIn } from '../slices/accountSlice';
 import { selectAlerts } from '../slices/alertsSlice';
 import { syncRequested } from '../slices/connectionSlice';
-import { vaultWiped } from '../slices/lockSlice';
+import { wipeStarted } from '../slices/lockSlice';
 import { selectOrders } from '../slices/ordersSlice';
 import { currencyChanged, selectCurrency } from '../slices/settingsSlice';
 import { selectWallets } from '../slices/walletsSlice';
@@ -67,7 +67,7 @@ describe('session', () => {
   test('is revoked on the server when the vault is wiped', async () => {
     const services = await createSignedInServices();
 
-    await dispatchAndWait(services, vaultWiped());
+    await dispatchAndWait(services, wipeStarted());
 
     expect(services.fakeApi.state.session).toBeNull();
   });
@@ -76,7 +76,7 @@ describe('session', () => {
     const services = await createSignedInServices();
     services.fakeApi.isOffline = true;
 
-    await dispatchAndWait(services, vaultWiped());
+    await dispatchAndWait(services, wipeStarted());
 
     expect(selectIsSignedIn(services.store.getState())).toBe(false);
   });

@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { selectIsSignedIn, signedIn } from '../slices/accountSlice';
 import { matchEvent, syncRequested } from '../slices/connectionSlice';
-import { vaultWiped } from '../slices/lockSlice';
+import { wipeStarted } from '../slices/lockSlice';
 import { orderReceived } from '../slices/ordersSlice';
 import { currencyChanged } from '../slices/settingsSlice';
 import { watchlistReordered, watchlistToggled } from '../slices/watchlistSlice';
@@ -24,7 +24,7 @@ export function registerAccountListeners(startListening) {
   registerSync(startListening, refreshRedemptions, [matchEvent('redemption')]);
   registerSync(startListening, fetchNotifications, []);
   startListening({ predicate: matchEvent('notification'), effect: deliverNotificationEvents });
-  startListening({ actionCreator: vaultWiped, effect: signOutAfterWipe });
+  startListening({ actionCreator: wipeStarted, effect: signOutForWipe });
 }
 
 /**
@@ -63,7 +63,7 @@ function deliverNotificationEvents({ payload: events }, { extra: { notificationI
 }
 
 /** A wipe needs no PIN, so it must not leave the profile to whoever holds the phone, even offline. */
-async function signOutAfterWipe(action, { dispatch, getState, extra: { accountApi } }) {
+async function signOutForWipe(action, { dispatch, getState, extra: { accountApi } }) {
   if (!selectIsSignedIn(getState())) return;
   const sessionToken = await dispatch(getSessionToken());
   await dispatch(clearSession());

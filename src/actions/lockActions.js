@@ -1,4 +1,4 @@
-import { biometricsStatusChanged, vaultWiped } from '../slices/lockSlice';
+import { biometricsStatusChanged, vaultWiped, wipeStarted } from '../slices/lockSlice';
 import { selectWallets, walletRemoved, walletsLoaded } from '../slices/walletsSlice';
 
 export function refreshBiometricsStatus() {
@@ -30,7 +30,10 @@ export function disableBiometrics() {
 }
 
 export function wipeVault() {
-  return async (dispatch, getState, { vault }) => {
+  return async (dispatch, getState, { persistence, vault }) => {
+    // Stored first: an app that is killed after the keys are erased starts without a lock screen.
+    dispatch(wipeStarted());
+    await persistence.save();
     await vault.wipeRecords();
     selectWallets(getState()).forEach(wallet => dispatch(walletRemoved(wallet.id)));
     dispatch(vaultWiped());

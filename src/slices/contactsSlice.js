@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { vaultWiped } from './lockSlice';
+import { wipeStarted } from './lockSlice';
 
 /** The address book: `{ address, name }`, sorted by name. It never leaves the device. */
 export const contactsSlice = createSlice({
@@ -17,7 +17,7 @@ export const contactsSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(vaultWiped, state => {
+    builder.addCase(wipeStarted, state => {
       state.items = [];
     });
   },

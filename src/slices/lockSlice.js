@@ -1,7 +1,10 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 import { walletsLoaded } from './walletsSlice';
 
 const initialState = { isVaultLoaded: false, isLocked: false, biometryType: null, isBiometricsEnabled: false };
+
+/** The vault is about to be erased without the PIN. Other domains drop what the lock screen protects. */
+export const wipeStarted = createAction('lock/wipeStarted');
 
 export const lockSlice = createSlice({
   name: 'lock',
@@ -17,7 +20,6 @@ export const lockSlice = createSlice({
       state.biometryType = payload.biometryType;
       state.isBiometricsEnabled = payload.isBiometricsEnabled;
     },
-    /** The vault was erased without the PIN. Other domains drop what the lock screen protected. */
     vaultWiped(state) {
       state.isLocked = false;
       state.isBiometricsEnabled = false;

@@ -5,6 +5,16 @@ import { computeKeyId, decryptBytes, encryptBytes } from './vaultCipher';
 const SECRET_PREFIX = 'secret.';
 const DETAILS_PREFIX = 'details.';
 
+/** Some wallet records could not be read. One damaged record must not keep the user from `readableWallets`. */
+export class PartialReadError extends AppError {
+  constructor(readableWallets, cause) {
+    super('partial_vault_read', 'This phone’s secure storage didn’t return every wallet. Nothing was changed.', {
+      cause,
+    });
+    this.readableWallets = readableWallets;
+  }
+}
+
 /** A wallet's id derives from its address, so one key cannot be stored as two wallets. */
 export function getWalletId(address) {
   return address.toLowerCase();
@@ -20,14 +30,23 @@ export function createWalletRecords(records) {
     return names.filter(name => name.startsWith(SECRET_PREFIX)).map(name => name.slice(SECRET_PREFIX.length));
   }
 
-  /** Resolves to the wallets that are encrypted under the data key with `keyId`. */
+  /** Resolves to the wallet, or to null if it is not encrypted under the data key with `keyId`. */
+  async function readWallet(walletId, keyId) {
+    const record = await records.readRecord(SECRET_PREFIX + walletId);
+    if (record.keyId !== keyId) {
+      return null;
+    }
+    return { ...record.wallet, ...(await records.readRecord(DETAILS_PREFIX + walletId)) };
+  }
+
+  /** Resolves to the wallets that are encrypted under the data key with `keyId`, and rejects if any read fails. */
   async function listWallets(keyId) {
-    const wallets = [];
-    for (const walletId of await listWalletIds()) {
-      const record = await records.readRecord(SECRET_PREFIX + walletId);
-      if (record.keyId === keyId) {
-        wallets.push({ ...record.wallet, ...(await records.readRecord(DETAILS_PREFIX + walletId)) });
-      }
+    const walletIds = await listWalletIds();
+    const results = await Promise.allSettled(walletIds.map(walletId => readWallet(walletId, keyId)));
+    const wallets = results.map(result => result.value).filter(Boolean);
+    const failure = results.find(result => result.status === 'rejected');
+    if (failure) {
+      throw wallets.length > 0 ? new PartialReadError(wallets, failure.reason) : failure.reason;
     }
     return wallets;
   }

@@ -62,6 +62,11 @@ export function useHasOpenModal() {
   return requestIds.length > 0 || mountedId !== null || suspensionCount > 0;
 }
 
+/** Returns whether a modal is on screen, which includes its closing animation. */
+export function useIsModalMounted() {
+  return useContext(StateContext).mountedId !== null;
+}
+
 /** Hides every modal while `isSuspended`, since a native modal would cover the lock screen. */
 export function useSuspendModals(isSuspended) {
   const dispatch = useContext(DispatchContext);

@@ -18,6 +18,14 @@ async function submitKeystore(page, privateKey, password) {
   await page.getByRole('button', { name: 'Continue' }).click();
 }
 
+async function confirmWalletRemoval(app, page) {
+  await app.openTab('Profile');
+  await page.getByRole('button', { name: 'Wallets' }).click();
+  await page.getByRole('button', { name: 'Main wallet' }).click();
+  await page.getByRole('button', { name: 'Remove wallet' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+}
+
 test('acceptance 1: a wallet created with a backup shows its address, a zero balance and no banner', async ({
   app,
   page,
@@ -53,11 +61,7 @@ test('acceptance 3: a removed wallet is restored from its phrase with its addres
   page,
 }) => {
   const { address, phrase } = await app.openWithWallet({ balances: { ETH: '2.5', USDC: '125' } });
-  await app.openTab('Profile');
-  await page.getByRole('button', { name: 'Wallets' }).click();
-  await page.getByRole('button', { name: 'Main wallet' }).click();
-  await page.getByRole('button', { name: 'Remove wallet' }).click();
-  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await confirmWalletRemoval(app, page);
   await enterPin(page);
 
   await importWallet(page, { phrase });
@@ -65,6 +69,15 @@ test('acceptance 3: a removed wallet is restored from its phrase with its addres
   await expect(page.getByText(shortenAddress(address))).toBeVisible();
   await expect(page.getByText(/^2\.50* ETH$/)).toBeVisible();
   await expect(page.getByText(/^125(\.0+)? USDC$/)).toBeVisible();
+});
+
+test('the PIN prompt has the focus once the dialog before it has closed', async ({ app, page }) => {
+  await app.openWithWallet();
+
+  await confirmWalletRemoval(app, page);
+  await page.getByRole('heading', { name: 'Remove Main wallet?' }).waitFor({ state: 'detached' });
+
+  await expect(page.getByLabel('PIN', { exact: true })).toBeFocused();
 });
 
 test('a wallet imported from a keystore opens with the PIN after a restart', async ({ app, page }) => {

@@ -3,6 +3,7 @@ import { ActivityIndicator, AppState, Platform, StyleSheet, useWindowDimensions,
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { CodeCells } from '../../components/CodeCells';
 import { Logo } from '../../components/Logo';
+import { useIsModalMounted } from '../../components/ModalQueue';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCaptureBlock } from '../../hooks/useCaptureBlock';
@@ -18,16 +19,18 @@ export function PinForm({ title, description, label, error, note, disabled = fal
   const { haptics } = useServices().platform;
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const isModalMounted = useIsModalMounted();
   const cellsRef = useRef(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
   useCaptureBlock();
   useAnnouncement(error);
 
+  // A sheet keeps the focus until it has closed.
   useEffect(() => {
-    if (!disabled) {
+    if (!disabled && !isModalMounted) {
       cellsRef.current.focus();
     }
-  }, [disabled]);
+  }, [disabled, isModalMounted]);
 
   // Android opens no keyboard while another window, such as a closing sheet or the biometric prompt, has the focus.
   useEffect(() => {

@@ -10,7 +10,7 @@ FAILURE_MESSAGES = {
     "insufficient_balance": "You don't have enough of this token.",
     "insufficient_allowance": "The swap couldn't take this token from your wallet. Check its balance and approval.",
     "slippage_exceeded": "The price moved by more than your slippage limit.",
-    "deadline_passed": "The swap wasn't confirmed before its deadline.",
+    "deadline_passed": "This swap's deadline has passed. If you just started it, check your phone's date and time.",
     "out_of_gas": "The transaction ran out of gas.",
     "transfer_refused": "The token refused this transaction. It may be paused, or an address may be blocked.",
     "recipient_refused": "This address doesn't accept ETH.",

@@ -106,3 +106,12 @@ test('keychain problems', async ({ app, page, capture, captureVariants }) => {
   await expect(page.getByText('Restore this wallet')).toBeVisible();
   await capture('needs-restore');
 });
+
+test('one unreadable wallet', async ({ app, page, captureVariants }) => {
+  await app.openWithWallet();
+
+  await page.evaluate(() => localStorage.setItem('secure:koban.vault.secret.0x01.1', 'unreadable'));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Open the other wallets' })).toBeVisible();
+  await captureVariants('keychain-partial-error');
+});

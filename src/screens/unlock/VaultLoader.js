@@ -2,12 +2,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { loadVault } from '../../actions/lockActions';
 import { LockArt } from '../../components/art/LockArt';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { selectIsVaultLoaded } from '../../slices/lockSlice';
+import { walletsLoaded } from '../../slices/walletsSlice';
 import { AppError } from '../../utils/errors';
 
 const KEYCHAIN_FAILURE_MESSAGE =
@@ -42,11 +44,21 @@ export function VaultLoader({ isForeground, children }) {
   if (!load.error) {
     return null;
   }
+
+  const { readableWallets } = load.error;
+  const footer = readableWallets && (
+    <Button
+      variant="secondary"
+      label="Open the other wallets"
+      onPress={() => dispatch(walletsLoaded(readableWallets))}
+    />
+  );
+
   return (
-    <Screen>
+    <Screen footer={footer}>
       <StateView
         art={<LockArt />}
-        title="Can’t open your wallets"
+        title={readableWallets ? 'Can’t open every wallet' : 'Can’t open your wallets'}
         message={errorMessage}
         action={{ label: 'Retry', onPress: load.run }}
       />

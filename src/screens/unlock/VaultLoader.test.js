@@ -50,6 +50,40 @@ test('after a failed keychain read, shows Retry instead of Welcome', async () =>
   expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
 });
 
+describe('with one unreadable wallet', () => {
+  let store;
+
+  beforeEach(async () => {
+    await addTestWallet(createTestServices({ platform }), { name: 'Trading' });
+    const { items } = platform.secureStorage;
+    const secretKey = [...items.keys()].find(key => key.includes(`secret.${wallet.id}`));
+    items.set(secretKey, 'unreadable');
+
+    ({ store } = await launchApp(createTestServices({ platform })));
+    await pressControl('Open the other wallets');
+    await enterPin();
+  });
+
+  test('opens the others and lists it as needing a restore', () => {
+    const needsRestoreByName = Object.fromEntries(
+      selectWallets(store.getState()).map(item => [item.name, item.needsRestore]),
+    );
+
+    expect(needsRestoreByName).toEqual({ Savings: true, Trading: false });
+  });
+
+  test('asks for the PIN before removing it', async () => {
+    await pressControl('Profile', 'tab');
+    await pressControl('Wallets');
+    await pressControl(/^Savings/);
+    await pressControl('Remove wallet');
+
+    await pressControl('Remove');
+
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+  });
+});
+
 test('after a launch in the background, reads the keychain only in the foreground', async () => {
   platform.appState.emit('background');
   platform.secureStorage.getAllKeys.mockClear();

@@ -9,7 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { OpenOrdersWarning } from '../../../components/OpenOrdersWarning';
 import { showToast } from '../../../components/Toast';
 import { useUnlock } from '../../../hooks/useUnlock';
-import { selectWallets } from '../../../slices/walletsSlice';
+import { selectHasPin, selectWallets } from '../../../slices/walletsSlice';
 import { getErrorMessage } from '../../../utils/errors';
 
 const CONFIRMATION_WORD = 'remove';
@@ -25,12 +25,14 @@ export function RemoveWalletDialog({ wallet, isVisible, onClose }) {
   const navigation = useNavigation();
   const { requestDataKey } = useUnlock();
   const isLastWallet = useSelector(selectWallets).length === 1;
+  const hasPin = useSelector(selectHasPin);
   const [confirmation, setConfirmation] = useState('');
-  const isOnlyCopy = !wallet.backedUp && !wallet.needsRestore;
+  // `needsRestore` is no exception: after a failed read, the key may still be in the keychain.
+  const isOnlyCopy = !wallet.backedUp;
 
   async function handleConfirm() {
     onClose();
-    const isAuthorized = wallet.needsRestore || (await requestDataKey({ reason: `Remove ${wallet.name}` }));
+    const isAuthorized = !hasPin || (await requestDataKey({ reason: `Remove ${wallet.name}` }));
     if (!isAuthorized) {
       return;
     }

@@ -28,7 +28,7 @@ export function DeliveryCard() {
         />
         <Text variant="secondary" color="textSecondary">
           While Koban is closed, your phone decides when to fetch notifications, so they can be late. Email arrives at
-          once. We store your address only while this is on.
+          once. We store your email address only while this is on.
         </Text>
       </Card>
       <ActionError error={update.error} />

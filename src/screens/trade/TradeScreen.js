@@ -1,7 +1,7 @@
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
@@ -14,6 +14,7 @@ import { LimitPanel } from './limit/LimitPanel';
 import { OrdersPanel } from './orders/OrdersPanel';
 import { SlippageSheet } from './swap/SlippageSheet';
 import { SwapPanel } from './swap/SwapPanel';
+import { TabPanel } from './TabPanel';
 import { useTradeSelection } from './useTradeSelection';
 
 const TABS = [
@@ -89,17 +90,6 @@ export function TradeScreen({ navigation, route }) {
   );
 }
 
-/** Mounts on first use and then stays mounted, so that a half-filled form survives a change of tab. */
-function TabPanel({ isActive, children }) {
-  const [isMounted, setIsMounted] = useState(isActive);
-  if (isActive && !isMounted) {
-    setIsMounted(true);
-  }
-  return isMounted && <View style={isActive ? styles.activePanel : styles.hiddenPanel}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
-  activePanel: { flex: 1 },
-  hiddenPanel: { display: 'none' },
 });

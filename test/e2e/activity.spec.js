@@ -2,7 +2,7 @@ const fs = require('node:fs');
 
 const { ETHER_ADDRESS } = require('../../dev/chain/catalog');
 const { expect, test } = require('./fixtures');
-const { getVisibleText } = require('./support/send');
+const { getVisibleText } = require('./support/locators');
 
 const HOUR_MS = 3_600_000;
 

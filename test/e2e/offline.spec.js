@@ -1,5 +1,5 @@
 const { expect, test } = require('./fixtures');
-const { getButton, getVisibleText } = require('./support/send');
+const { getButton, getVisibleText } = require('./support/locators');
 
 let wallet;
 

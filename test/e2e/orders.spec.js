@@ -2,6 +2,7 @@ const { Contract, id, parseEther, parseUnits, zeroPadValue } = require('ethers')
 
 const { abi: SETTLEMENT_ABI } = require('../../server/koban/catalog/LimitOrderSettlement.json');
 const { expect, test } = require('./fixtures');
+const { getButton } = require('./support/locators');
 const {
   approveSettlement,
   enterOrder,
@@ -12,7 +13,7 @@ const {
   signOrder,
 } = require('./support/orders');
 const { completeSignIn } = require('./support/signIn');
-const { expectStatus, getButton, signStep } = require('./support/swap');
+const { expectStatus, signStep } = require('./support/swap');
 
 const TRANSFER_TOPIC = id('Transfer(address,address,uint256)');
 const USDC_BALANCES = { ETH: '0.1', USDC: '3000' };

@@ -2,8 +2,9 @@ const { parseEther } = require('ethers');
 
 const { ACCOUNTS } = require('../../dev/chain/accounts');
 const { expect, test } = require('./fixtures');
+const { getButton } = require('./support/locators');
 const { createCode, openRedeem, submitCode } = require('./support/redeem');
-const { expectStatus, getButton, openReview, selectToken, signStep } = require('./support/swap');
+const { expectStatus, openReview, selectToken, signStep } = require('./support/swap');
 
 async function redeemCode(page, code) {
   await openRedeem(page);

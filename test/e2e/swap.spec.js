@@ -1,10 +1,10 @@
 const { parseEther, parseUnits } = require('ethers');
 
 const { expect, test } = require('./fixtures');
+const { getButton } = require('./support/locators');
 const {
   enterAmount,
   expectStatus,
-  getButton,
   getRouterAllowance,
   openReview,
   selectToken,

@@ -1,7 +1,8 @@
 const { parseEther } = require('ethers');
 
 const { expect, test } = require('./fixtures');
-const { createAddress, dropPendingTransactions, getButton, getVisibleText, sendTransfer } = require('./support/send');
+const { getButton, getVisibleText } = require('./support/locators');
+const { createAddress, dropPendingTransactions, sendTransfer } = require('./support/send');
 
 let recipient;
 

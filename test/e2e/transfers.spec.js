@@ -1,5 +1,6 @@
 const { expect, test } = require('./fixtures');
-const { createAddress, fillSendForm, getButton, getVisibleText, scanCode, sendTransfer } = require('./support/send');
+const { getButton, getVisibleText } = require('./support/locators');
+const { createAddress, fillSendForm, scanCode, sendTransfer } = require('./support/send');
 
 test('acceptance 4: a bad checksum disables Review and shows an inline error', async ({ app, page }) => {
   await app.openWithWallet({ balances: { ETH: '1' } });

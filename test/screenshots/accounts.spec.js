@@ -1,7 +1,7 @@
 const { createAlert, openAlerts } = require('../e2e/support/alerts');
+const { getButton } = require('../e2e/support/locators');
 const { createCode, openRedeem, submitCode } = require('../e2e/support/redeem');
 const { generateEmail } = require('../e2e/support/signIn');
-const { getButton } = require('../e2e/support/swap');
 const { expect, test } = require('./fixtures');
 
 test('sign-in and account', async ({ app, capture, captureVariants, context, mail, page }) => {

@@ -1,7 +1,8 @@
 const { id: hashText, parseUnits } = require('ethers');
 
 const { CONTRACTS, getTokenBySymbol } = require('../../dev/chain/catalog');
-const { dropPendingTransactions, getButton, getVisibleText, sendTransfer } = require('../e2e/support/send');
+const { getButton, getVisibleText } = require('../e2e/support/locators');
+const { dropPendingTransactions, sendTransfer } = require('../e2e/support/send');
 const { expect, test } = require('./fixtures');
 
 const RECIPIENT = '0x7c5e1b9ad3f04c68be2d90a1f6c3478e5db2a94f';

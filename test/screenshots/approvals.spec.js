@@ -1,7 +1,8 @@
 const { MaxUint256, parseEther } = require('ethers');
 
 const { SETTLEMENT_ADDRESS } = require('../../dev/chain/accounts');
-const { getButton, setAllowance, signStep } = require('../e2e/support/swap');
+const { getButton } = require('../e2e/support/locators');
+const { setAllowance, signStep } = require('../e2e/support/swap');
 const { expect, test } = require('./fixtures');
 
 async function openApprovals(app, page) {

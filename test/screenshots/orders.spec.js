@@ -1,7 +1,8 @@
+const { getButton } = require('../e2e/support/locators');
 const { openToken } = require('../e2e/support/markets');
 const { enterOrder, getOrderSummary, openLimitForm, placeOrder, reviewOrder } = require('../e2e/support/orders');
 const { createAddress, fillSendForm } = require('../e2e/support/send');
-const { getButton, openReview, selectToken, signStep } = require('../e2e/support/swap');
+const { openReview, selectToken, signStep } = require('../e2e/support/swap');
 const { expect, test } = require('./fixtures');
 
 const BALANCES = { ETH: '0.481', USDC: '3120', UNI: '64.2' };

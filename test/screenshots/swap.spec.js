@@ -1,4 +1,5 @@
-const { enterAmount, getButton, openReview, selectToken, signStep } = require('../e2e/support/swap');
+const { getButton } = require('../e2e/support/locators');
+const { enterAmount, openReview, selectToken, signStep } = require('../e2e/support/swap');
 const { expect, test } = require('./fixtures');
 
 async function openSwap(app, balances) {

@@ -1,4 +1,5 @@
-const { fillSendForm, getButton, getVisibleText, scanCode, sendTransfer } = require('../e2e/support/send');
+const { getButton, getVisibleText } = require('../e2e/support/locators');
+const { fillSendForm, scanCode, sendTransfer } = require('../e2e/support/send');
 const { expect, test } = require('./fixtures');
 
 const RECIPIENT = '0x7c5e1b9ad3f04c68be2d90a1f6c3478e5db2a94f';

@@ -1,7 +1,8 @@
 const { expect } = require('@playwright/test');
 const { MaxUint256 } = require('ethers');
 
-const { getButton, setAllowance, signStep } = require('./swap');
+const { getButton } = require('./locators');
+const { setAllowance, signStep } = require('./swap');
 
 /** Opens Limit, signed in, for a new wallet that holds `balances` and has approved `approvedSymbols`. */
 async function openLimitForm({ app, chain, stack }, balances, approvedSymbols = []) {

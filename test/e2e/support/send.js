@@ -1,21 +1,13 @@
 const { expect } = require('@playwright/test');
 const { Wallet } = require('ethers');
 
+const { getButton, getVisibleText } = require('./locators');
 const { enterPin } = require('./wallet');
 
 const PAST_DROP_TIMEOUT_MS = 31 * 60_000;
 
 function createAddress() {
   return Wallet.createRandom().address;
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Screens below the current one stay mounted, so their text has to be filtered out. */
-function getVisibleText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true }).last();
 }
 
 /** Opens Send from Home and fills it in. `amount` is a number as text, or 'Max'. */
@@ -57,12 +49,4 @@ async function scanCode(page, text) {
   await page.evaluate(scannedText => window.koban.platform.camera.emit(scannedText), text);
 }
 
-module.exports = {
-  createAddress,
-  dropPendingTransactions,
-  fillSendForm,
-  getButton,
-  getVisibleText,
-  scanCode,
-  sendTransfer,
-};
+module.exports = { createAddress, dropPendingTransactions, fillSendForm, scanCode, sendTransfer };

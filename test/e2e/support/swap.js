@@ -2,6 +2,7 @@ const { expect } = require('@playwright/test');
 const { Contract, Wallet } = require('ethers');
 
 const { CONTRACTS, getTokenBySymbol } = require('../../../dev/chain/catalog');
+const { getButton } = require('./locators');
 const { enterPin } = require('./wallet');
 
 const TOKEN_ABI = ['function approve(address, uint256)', 'function allowance(address, address) view returns (uint256)'];
@@ -16,10 +17,6 @@ async function setAllowance(chain, { privateKey, symbol, amount, spender = CONTR
   const token = new Contract(getTokenBySymbol(symbol).address, TOKEN_ABI, new Wallet(privateKey, chain.provider));
   const { hash } = await token.approve(spender, amount);
   await expect.poll(() => chain.provider.getTransactionReceipt(hash)).not.toBeNull();
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** `cardLabel` is "You pay" or "You receive". */
@@ -50,13 +47,4 @@ function expectStatus(page, status) {
   return expect(page.getByText(status, { exact: true }).filter({ visible: true }).first()).toBeVisible();
 }
 
-module.exports = {
-  enterAmount,
-  expectStatus,
-  getButton,
-  getRouterAllowance,
-  openReview,
-  selectToken,
-  setAllowance,
-  signStep,
-};
+module.exports = { enterAmount, expectStatus, getRouterAllowance, openReview, selectToken, setAllowance, signStep };

@@ -10,7 +10,7 @@ from koban.pools.graph import Hop, PoolGraph
 from koban.quotes.projection import calculate_max_rates
 from koban.quotes.service import get_pool_token
 
-PART_COUNT = 8
+PART_COUNT = 16
 MAX_LEAF_NEIGHBOR_COUNT = 4
 # Keeps a floating-point bound above the exact value.
 ROUNDING_MARGIN = 1 + 1e-9

@@ -4,6 +4,7 @@ import { App } from '../../src/App';
 import { createServices } from '../../src/createServices';
 import { createBrowserPlatform } from './browserPlatform';
 import { connectConsole } from './connectConsole';
+import { createFontScaleSetter } from './fontScale';
 
 // Metro needs a moment to notice the change that the preview server has just reported.
 const RELOAD_DELAY_MS = 300;
@@ -21,8 +22,9 @@ async function startApp() {
     platform: createBrowserPlatform(),
     config: { ...config, apiUrl: `${location.origin}/api` },
   });
-  // End-to-end tests operate the stand-ins through this reference.
+  // End-to-end tests operate the stand-ins through these references.
   window.koban = services;
+  window.setFontScale = createFontScaleSetter();
   connectConsole(services);
 
   AppRegistry.registerComponent(appName, () => App);

@@ -44,9 +44,12 @@ const test = e2eTest.extend({
       await capture(`${name}-dark`);
       await page.emulateMedia({ colorScheme: 'light' });
 
+      await page.evaluate(fontScale => window.setFontScale(fontScale), LARGE_FONT_SCALE);
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       const restoreFonts = await page.evaluateHandle(scaleFonts, LARGE_FONT_SCALE);
       await capture(`${name}-large-text`);
       await restoreFonts.evaluate(restore => restore());
+      await page.evaluate(() => window.setFontScale(1));
 
       await page.setViewportSize(SMALL_VIEWPORT);
       await capture(`${name}-small`);

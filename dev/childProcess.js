@@ -39,7 +39,7 @@ function startProcess(name, command, args, options) {
     });
   });
 
-  async function stop() {
+  async function stopProcess() {
     isStopping = true;
     child.kill('SIGTERM');
     const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
@@ -47,7 +47,7 @@ function startProcess(name, command, args, options) {
     clearTimeout(killTimer);
   }
 
-  return { output, failure, stop };
+  return { output, failure, stop: stopProcess };
 }
 
 /** Returns the result of `promise`, unless `failure` from `startProcess` comes first. Then it throws that error. */

@@ -61,7 +61,7 @@ function createChainClient(url, { blockIntervalSeconds } = {}) {
     return previousSubmission;
   }
 
-  function mine(blockCount = 1) {
+  function mineBlocks(blockCount = 1) {
     return provider.send('anvil_mine', [blockCount]);
   }
 
@@ -76,7 +76,7 @@ function createChainClient(url, { blockIntervalSeconds } = {}) {
       const receipt = await provider.getTransactionReceipt(hash);
       if (receipt) return receipt;
       // When a requested block overlaps one of anvil's own, anvil drops the pooled transactions with later nonces.
-      await ((await isMiningPaused()) ? mine() : sleep(RECEIPT_POLL_INTERVAL_MS));
+      await ((await isMiningPaused()) ? mineBlocks() : sleep(RECEIPT_POLL_INTERVAL_MS));
     }
     throw new Error(`transaction ${hash} was not mined within ${RECEIPT_TIMEOUT_MS} ms`);
   }
@@ -96,7 +96,7 @@ function createChainClient(url, { blockIntervalSeconds } = {}) {
     provider,
     submitTransaction,
     mineTransactions,
-    mine,
+    mine: mineBlocks,
     isMiningPaused,
 
     /** Adds `amounts`, such as `{ ETH: '2', USDC: '1000' }`, to the balances of `address`. */
@@ -143,7 +143,7 @@ function createChainClient(url, { blockIntervalSeconds } = {}) {
 
     async resumeMining() {
       if (!(await isMiningPaused())) return;
-      await mine();
+      await mineBlocks();
       if (blockIntervalSeconds) {
         await provider.send('evm_setIntervalMining', [blockIntervalSeconds]);
       } else {

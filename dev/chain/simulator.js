@@ -31,7 +31,7 @@ function startSimulator(chain, { isTrading }) {
   const heldPrices = new Map();
   let isStopped = false;
 
-  async function trade(symbols, maxStep) {
+  async function movePrices(symbols, maxStep) {
     for (const symbol of symbols) {
       const price = await chain.getPrice(symbol);
       const step = maxStep * (2 * Math.random() - 1) + MEAN_REVERSION * Math.log(anchorPrices.get(symbol) / price);
@@ -57,8 +57,8 @@ function startSimulator(chain, { isTrading }) {
       await chain.setExchangeRates(EXCHANGE_RATES);
     }
     if (isTrading) {
-      await trade(pickRandomSymbols(BUSY_SYMBOLS, 1), MAX_STEP.busy);
-      await trade(pickRandomSymbols(QUIET_SYMBOLS, 3), MAX_STEP.quiet);
+      await movePrices(pickRandomSymbols(BUSY_SYMBOLS, 1), MAX_STEP.busy);
+      await movePrices(pickRandomSymbols(QUIET_SYMBOLS, 3), MAX_STEP.quiet);
     }
     await restoreHeldPrices();
   }

@@ -19,11 +19,11 @@ async function startConsole(port, services) {
   const server = app.listen(port, '127.0.0.1');
   await once(server, 'listening');
 
-  function stop() {
+  function stopConsole() {
     server.close();
     server.closeAllConnections();
   }
-  return { stop };
+  return { stop: stopConsole };
 }
 
 module.exports = { startConsole };

@@ -43,11 +43,11 @@ export function usePolledResource(load, { intervalMs = BLOCK_INTERVAL_MS, deboun
     };
   }, [load, intervalMs, debounceMs, isPolling, reloadCount]);
 
-  function reload() {
+  function reloadResource() {
     setResult(EMPTY_RESULT);
     incrementReloadCount();
   }
 
   const { data, error } = result.load === load ? result : EMPTY_RESULT;
-  return { data, error, lastData: result.data, reload };
+  return { data, error, lastData: result.data, reload: reloadResource };
 }

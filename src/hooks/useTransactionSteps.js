@@ -61,7 +61,7 @@ export function useTransactionSteps(steps, walletId) {
     return submission.error ?? preparation.error;
   }
 
-  function retry() {
+  function retryStep() {
     setTransactionIds(ids => new Map(ids).set(nextStep, null));
     submission.clearError();
     preparation.reload();
@@ -76,7 +76,7 @@ export function useTransactionSteps(steps, walletId) {
     isSubmitting: submission.isRunning,
     isBusy: isPreparing || submission.isRunning || nextStatus === 'pending',
     error: getError(),
-    retry,
+    retry: retryStep,
     submitNextStep: () => submission.run(preparation.data),
   };
 }

@@ -6,7 +6,7 @@ const SECRET_PREFIX = 'secret.';
 const DETAILS_PREFIX = 'details.';
 
 /** Some wallet records could not be read. One damaged record must not keep the user from `readableWallets`. */
-export class PartialReadError extends AppError {
+class PartialReadError extends AppError {
   constructor(readableWallets, cause) {
     super('partial_vault_read', 'This phone’s secure storage didn’t return every wallet. Nothing was changed.', {
       cause,

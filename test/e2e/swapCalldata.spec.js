@@ -36,7 +36,7 @@ const test = baseTest.extend({
     }
 
     /** Mines each quote's approval and swap, then waits until the server has seen them. */
-    async function swap(quotes) {
+    async function executeSwaps(quotes) {
       const calls = quotes.flatMap(listIntents).map(intent => intent.call);
       await chain.mineTransactions(
         calls.map(call => ({ ...call, from: address, value: toQuantity(call.value), gas: toQuantity(2e6) })),
@@ -50,7 +50,7 @@ const test = baseTest.extend({
     await use({
       address,
       fetchQuote,
-      swap,
+      swap: executeSwaps,
       simulate: quote => chain.provider.call({ ...createSwapIntent(quote, DEFAULT_SLIPPAGE_BPS).call, from: address }),
       getBalance: token => chain.getBalance(address, token.symbol),
     });

@@ -53,7 +53,7 @@ export function createHandler(action) {
 export function pollApi(getPath, render) {
   let renderedJson;
 
-  async function poll() {
+  async function runPoll() {
     try {
       const result = await requestApi('GET', getPath());
       if (JSON.stringify(result) !== renderedJson) render(result);
@@ -63,9 +63,9 @@ export function pollApi(getPath, render) {
     }
   }
 
-  poll();
-  setInterval(poll, POLL_INTERVAL_MS);
-  return poll;
+  runPoll();
+  setInterval(runPoll, POLL_INTERVAL_MS);
+  return runPoll;
 }
 
 function formatAccount({ address, label }) {

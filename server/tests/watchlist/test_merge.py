@@ -33,10 +33,10 @@ def test_unchanged_server_takes_the_local_list(base, local):
 
 @given(base=watchlists, local=watchlists, stored=watchlists)
 def test_merge_applies_every_addition_and_removal_once(base, local, stored):
-    kept = set(local) & set(stored)
-    added = (set(local) | set(stored)) - set(base)
+    common_tokens = set(local) & set(stored)
+    added_tokens = (set(local) | set(stored)) - set(base)
 
-    assert sorted(merge_watchlists(base=base, local=local, stored=stored)) == sorted(kept | added)
+    assert sorted(merge_watchlists(base=base, local=local, stored=stored)) == sorted(common_tokens | added_tokens)
 
 
 @given(base=watchlists, local=watchlists, stored=watchlists)

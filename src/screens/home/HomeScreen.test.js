@@ -15,6 +15,8 @@ const PRICES = [
   { priceId: 'usdc', price: 1, change24h: 0 },
 ];
 
+jest.useFakeTimers();
+
 async function renderHome(amountsBySymbol, { updatedAt = Date.now(), pricesFetchedAt = updatedAt, settings } = {}) {
   const services = createTestServices({ state: { settings } });
   const wallet = await addTestWallet(services);

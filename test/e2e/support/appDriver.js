@@ -5,7 +5,7 @@ const { enterPin, importWallet } = require('./wallet');
 
 /** Returns the steps that most end-to-end tests start with. */
 function createAppDriver({ page, chain, mail }) {
-  function open() {
+  function openApp() {
     return page.goto('/');
   }
 
@@ -13,13 +13,13 @@ function createAppDriver({ page, chain, mail }) {
   async function openWithWallet({ balances = {} } = {}) {
     const { address, privateKey, mnemonic } = Wallet.createRandom();
     await chain.fund(address, balances);
-    await open();
+    await openApp();
     await importWallet(page, { phrase: mnemonic.phrase });
     return { address, privateKey, phrase: mnemonic.phrase };
   }
 
   /** Starts the app again with its stored data, and unlocks it. */
-  async function restart() {
+  async function restartApp() {
     await page.reload();
     await enterPin(page);
   }
@@ -29,10 +29,10 @@ function createAppDriver({ page, chain, mail }) {
   }
 
   return {
-    open,
+    open: openApp,
     openWithWallet,
     openTab,
-    restart,
+    restart: restartApp,
     enterPin: () => enterPin(page),
     signIn: email => signIn(page, mail, email),
   };

@@ -7,7 +7,7 @@ const WICK_WIDTH = 1;
 const MIN_BAR_HEIGHT = 2;
 const EMPTY_PATH = 'M0 0';
 
-function round(coordinate) {
+function roundCoordinate(coordinate) {
   'worklet';
   return Math.round(coordinate * 100) / 100;
 }
@@ -33,18 +33,20 @@ function listPoints(run, values, xScale, yScale) {
   const offsets = run.length === 1 ? [-BAR_WIDTH_RATIO / 2, BAR_WIDTH_RATIO / 2] : [0];
   return run.flatMap(index => {
     const y = values ? getY(yScale, values[index]) : yScale.height;
-    return offsets.map(offset => `${round(getX(xScale, index + offset))} ${round(y)}`);
+    return offsets.map(offset => `${roundCoordinate(getX(xScale, index + offset))} ${roundCoordinate(y)}`);
   });
 }
 
 function buildBar(layer, index, xScale, yScale) {
   'worklet';
   const barWidth = xScale.slotWidth * BAR_WIDTH_RATIO;
-  const width = round(layer.shape === 'wicks' ? Math.min(WICK_WIDTH, barWidth) : barWidth);
+  const width = roundCoordinate(layer.shape === 'wicks' ? Math.min(WICK_WIDTH, barWidth) : barWidth);
   const y = getY(yScale, layer.values[index]);
   const baseY = getY(yScale, layer.baseValues[index]);
   const height = Math.max(Math.abs(y - baseY), MIN_BAR_HEIGHT);
-  return `M${round(getX(xScale, index) - width / 2)} ${round((y + baseY - height) / 2)}h${width}v${round(height)}h${-width}Z`;
+  const left = roundCoordinate(getX(xScale, index) - width / 2);
+  const top = roundCoordinate((y + baseY - height) / 2);
+  return `M${left} ${top}h${width}v${roundCoordinate(height)}h${-width}Z`;
 }
 
 /** Returns the SVG path of the visible part of `layer`. */

@@ -5,7 +5,7 @@ import { clamp } from 'react-native-reanimated';
 export const MIN_VISIBLE_SLOT_COUNT = 12;
 
 /** A viewport shows `slotCount` slots and ends `endOffset` slots before the latest. Both may be fractional. */
-export function clampViewport({ slotCount, endOffset }, totalSlotCount) {
+function clampViewport({ slotCount, endOffset }, totalSlotCount) {
   'worklet';
   const visibleSlotCount = clamp(slotCount, MIN_VISIBLE_SLOT_COUNT, totalSlotCount);
   return { slotCount: visibleSlotCount, endOffset: clamp(endOffset, 0, totalSlotCount - visibleSlotCount) };

@@ -23,7 +23,7 @@ export function useViewport({ slotCount: totalSlotCount, defaultSlotCount }, plo
     endOffset: useMirroredValue(wholeEndOffset, 0),
   };
 
-  function reset() {
+  function resetViewport() {
     slotCount.set(withTiming(initialSlotCount, { duration: ANIMATION_MS }));
     endOffset.set(withTiming(0, { duration: ANIMATION_MS }));
   }
@@ -34,6 +34,6 @@ export function useViewport({ slotCount: totalSlotCount, defaultSlotCount }, plo
     xScale,
     labelXScale: createXScale(labelViewport, totalSlotCount, plotWidth),
     isMoved: labelViewport.slotCount !== initialSlotCount || labelViewport.endOffset !== 0,
-    reset,
+    reset: resetViewport,
   };
 }

@@ -45,12 +45,22 @@ export function useSwapForm(pair, prefill) {
     return null;
   }
 
-  function retry() {
+  function retryLoading() {
     refreshQuote();
     approval.refresh();
   }
 
-  return { input, quote, isQuoteLoading, fees, plan, error, disabledReason: getDisabledReason(), refreshQuote, retry };
+  return {
+    input,
+    quote,
+    isQuoteLoading,
+    fees,
+    plan,
+    error,
+    disabledReason: getDisabledReason(),
+    refreshQuote,
+    retry: retryLoading,
+  };
 }
 
 /** Returns the approvals that `quote` needs, the expected fee of all steps, and the ether missing for their maximum. */

@@ -6,11 +6,14 @@ import { createBrowserPlatform } from './browserPlatform';
 import { connectConsole } from './connectConsole';
 import { createFontScaleSetter } from './fontScale';
 
-// Metro needs a moment to notice the change that the preview server has just reported.
-const RELOAD_DELAY_MS = 300;
-
 function reloadOnSourceChange() {
-  new EventSource('/changes').onmessage = () => setTimeout(() => location.reload(), RELOAD_DELAY_MS);
+  const entryPoints = [document.querySelector('script').src];
+  const socket = new WebSocket(`ws://${location.host}/hot`);
+  socket.onopen = () => socket.send(JSON.stringify({ type: 'register-entrypoints', entryPoints }));
+  socket.onmessage = ({ data }) => {
+    const { type, body } = JSON.parse(data);
+    if (type === 'update' && body.modified.length > 0) location.reload();
+  };
 }
 
 async function startApp() {

@@ -1,10 +1,8 @@
-const { once } = require('node:events');
-const fs = require('node:fs');
+const { EventEmitter, once } = require('node:events');
 const path = require('node:path');
 const express = require('express');
 const { createProxyMiddleware } = require('http-proxy-middleware');
 const Metro = require('metro');
-const metroConfig = require('./metro.config');
 
 const HOST = '127.0.0.1';
 const BUNDLE_PATH = '/dev/preview/index.bundle?platform=web&dev=true&minify=false';
@@ -14,13 +12,17 @@ function createApiProxy(apiUrl) {
   return createProxyMiddleware({ target: apiUrl, pathFilter: '/api', pathRewrite: { '^/api': '' } });
 }
 
-/** Sends a server-sent event whenever a file in src/ changes. */
-function streamSourceChanges(_request, response) {
-  const sourceDirectory = path.join(metroConfig.projectRoot, 'src');
-  const watcher = fs.watch(sourceDirectory, { recursive: true }, () => response.write('data: change\n\n'));
-  watcher.on('error', () => response.end());
-  response.on('close', () => watcher.close());
-  response.type('text/event-stream').flushHeaders();
+/** Metro destroys every upgrade but its own, so it listens on an emitter that gets only those. */
+function routeUpgrades(server, metro, apiProxy) {
+  const metroUpgrades = new EventEmitter();
+  metro.attachHmrServer(metroUpgrades);
+  server.on('upgrade', (request, socket, head) => {
+    if (request.url === '/hot') {
+      metroUpgrades.emit('upgrade', request, socket, head);
+    } else {
+      apiProxy.upgrade(request, socket, head);
+    }
+  });
 }
 
 async function buildBundle(url) {
@@ -31,20 +33,20 @@ async function buildBundle(url) {
 
 /** Serves the app for a browser, and resolves once its bundle is built. With `isWatching`, the page reloads on save. */
 async function startPreview({ port = 0, apiUrl, config, isWatching = false }) {
+  const metroConfig = await Metro.loadConfig({ config: require.resolve('./metro.config') });
   const metro = await Metro.createConnectMiddleware(metroConfig, { watch: isWatching });
   const apiProxy = createApiProxy(apiUrl);
 
   const app = express();
   app.get('/', (_request, response) => response.sendFile('index.html', { root: __dirname }));
   app.get('/settings.json', (_request, response) => response.json({ config, isWatching }));
-  app.get('/changes', streamSourceChanges);
   app.use('/fonts', express.static(path.join(metroConfig.projectRoot, 'assets/fonts')));
   app.use(apiProxy);
   app.use(metro.middleware);
 
   const server = app.listen(port, HOST);
   const sockets = new Set();
-  server.on('upgrade', apiProxy.upgrade);
+  routeUpgrades(server, metro, apiProxy);
   server.on('connection', socket => {
     sockets.add(socket);
     socket.on('close', () => sockets.delete(socket));

@@ -6,7 +6,7 @@ import { useServices } from './useServices';
 
 function openNotification(navigation, { kind, tokenAddress }) {
   if (kind === 'order') {
-    navigateToTab(navigation, Routes.TRADE, { tab: 'orders' });
+    navigateToTab(navigation, Routes.TRADE, { tab: 'orders', showsClosedOrder: true });
   } else if (kind === 'redemption') {
     navigateToTab(navigation, Routes.ACTIVITY);
   } else if (getToken(tokenAddress)) {

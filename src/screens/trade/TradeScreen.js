@@ -25,7 +25,7 @@ const TABS = [
 
 /**
  * Route parameters, all optional: `tab`, the addresses `srcToken` and `dstToken`, `amount` in base units, and for Limit
- * `targetRate` and `expiryDays`.
+ * `targetRate` and `expiryDays`. With `showsClosedOrder`, Orders opens the list that has the last order to close.
  */
 export function TradeScreen({ navigation, route }) {
   const { tab, setTab, pair, setPair } = useTradeSelection(route.params);
@@ -78,7 +78,7 @@ export function TradeScreen({ navigation, route }) {
         />
       </TabPanel>
       <TabPanel isActive={tab === 'orders'}>
-        <OrdersPanel onChangeTab={handleChangeTab} />
+        <OrdersPanel params={route.params} onChangeTab={handleChangeTab} />
       </TabPanel>
       <SlippageSheet
         isVisible={isSlippageVisible}

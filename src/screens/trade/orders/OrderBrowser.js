@@ -12,23 +12,18 @@ import { OnChainCancelSheet } from './OnChainCancelSheet';
 import { OrderDetailSheet } from './OrderDetailSheet';
 import { OrderList } from './OrderList';
 import { ORDER_TABS } from './orderTabs';
+import { useOrderTab } from './useOrderTab';
 
 /** The four tabs of orders, and the sheets and dialogs that act on one of them. */
-export function OrderBrowser({ onCreateOrder }) {
+export function OrderBrowser({ params, onCreateOrder }) {
   const navigation = useNavigation();
   const orders = useSelector(selectOrders);
   const openOrderCount = useSelector(state => selectOpenOrders(state).length);
-  const [tabValue, setTabValue] = useState('open');
-  const [previousOpenOrderCount, setPreviousOpenOrderCount] = useState(openOrderCount);
+  const [tab, selectTab] = useOrderTab(orders, openOrderCount, params);
   // The selection outlasts its modal, which still shows the order while it closes.
   const [selectedId, setSelectedId] = useState(null);
   const [modal, setModal] = useState(null);
   const selectedOrder = orders.find(order => order.id === selectedId);
-
-  if (openOrderCount !== previousOpenOrderCount) {
-    setPreviousOpenOrderCount(openOrderCount);
-    if (openOrderCount > previousOpenOrderCount) setTabValue('open');
-  }
 
   function openModal(modalName, order) {
     setSelectedId(order.id);
@@ -61,11 +56,11 @@ export function OrderBrowser({ onCreateOrder }) {
   return (
     <>
       <View style={styles.tabs}>
-        <ChipGroup options={tabOptions} value={tabValue} onChange={setTabValue} />
+        <ChipGroup options={tabOptions} value={tab.value} onChange={selectTab} />
       </View>
       <OrderList
-        key={tabValue}
-        tab={ORDER_TABS.find(tab => tab.value === tabValue)}
+        key={tab.value}
+        tab={tab}
         onCreateOrder={onCreateOrder}
         onOpenOrder={order => openModal('detail', order)}
         onCancelOrder={order => openModal('cancel', order)}

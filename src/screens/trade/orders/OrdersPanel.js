@@ -4,7 +4,7 @@ import { SignInPrompt } from '../../../components/SignInPrompt';
 import { selectIsSignedIn } from '../../../slices/accountSlice';
 import { OrderBrowser } from './OrderBrowser';
 
-export function OrdersPanel({ onChangeTab }) {
+export function OrdersPanel({ params, onChangeTab }) {
   const isSignedIn = useSelector(selectIsSignedIn);
 
   if (!isSignedIn) {
@@ -17,5 +17,5 @@ export function OrdersPanel({ onChangeTab }) {
       </ScreenBody>
     );
   }
-  return <OrderBrowser onCreateOrder={() => onChangeTab('limit')} />;
+  return <OrderBrowser params={params} onCreateOrder={() => onChangeTab('limit')} />;
 }

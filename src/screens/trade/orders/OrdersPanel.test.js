@@ -4,6 +4,7 @@ import { advanceTime, pressButton } from '../../../../test/swapScreen';
 import { signOut } from '../../../actions/accountActions';
 import { eventsReceived } from '../../../slices/connectionSlice';
 import { selectOrders } from '../../../slices/ordersSlice';
+import { TradeScreen } from '../TradeScreen';
 import { OrdersPanel } from './OrdersPanel';
 
 jest.useFakeTimers();
@@ -36,6 +37,14 @@ test.each([
   await renderOrders(orders, balances);
 
   expect(screen.getAllByText(text, { exact: false })).toHaveLength(orders.length);
+});
+
+test('opens from a notification on the tab of the last order to close', async () => {
+  const orders = [{}, { status: 'expired', updatedAt: '2026-01-01T12:00:00Z' }, FILL];
+
+  await renderWithOrders(TradeScreen, { orders, params: { tab: 'orders', showsClosedOrder: true } });
+
+  expect(screen.getByRole('button', { name: 'Filled' })).toBeSelected();
 });
 
 test('lists an invalid order under Cancelled with its reason', async () => {
